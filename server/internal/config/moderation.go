@@ -1,0 +1,6 @@
+package config
+
+// Moderation holds the moderation settings.
+type Moderation struct{}
+
+func (Moderation) validate() error { return nil }
