@@ -1,0 +1,4 @@
+package httpapi
+
+// ChatHandlers serves the chat operations.
+type ChatHandlers struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// NotificationHandlers serves the notification operations.
+type NotificationHandlers struct{}

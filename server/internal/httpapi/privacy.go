@@ -1,0 +1,4 @@
+package httpapi
+
+// PrivacyHandlers serves the privacy operations.
+type PrivacyHandlers struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// RealtimeHandlers serves the realtime operations.
+type RealtimeHandlers struct{}

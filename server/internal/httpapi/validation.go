@@ -1,0 +1,80 @@
+package httpapi
+
+import (
+	"net/http"
+	"strings"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/getkin/kin-openapi/routers"
+	"github.com/gin-gonic/gin"
+
+	"sweatproof/server/internal/media"
+)
+
+const (
+	maxJSONBytes = 64 << 10
+	// maxMultipartBytes leaves room for the form fields beside the image.
+	maxMultipartBytes = media.MaxUploadBytes + maxJSONBytes
+)
+
+// operationIndex finds an operation of the contract by the route that Gin matched.
+type operationIndex map[string]*routers.Route
+
+func indexOperations(contract *openapi3.T) operationIndex {
+	toGinPattern := strings.NewReplacer("{", ":", "}", "")
+	index := operationIndex{}
+	for path, item := range contract.Paths.Map() {
+		for method, operation := range item.Operations() {
+			index[method+" "+toGinPattern.Replace(path)] = &routers.Route{
+				Spec: contract, Path: path, PathItem: item, Method: method, Operation: operation,
+			}
+		}
+	}
+	return index
+}
+
+func (index operationIndex) findRoute(c *gin.Context) *routers.Route {
+	return index[c.Request.Method+" "+c.FullPath()]
+}
+
+// validateRequests limits a request's size and checks it against openapi.yaml,
+// which also fills in the defaults of its parameters.
+func validateRequests(operations operationIndex) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		route := operations.findRoute(c)
+		body := route.Operation.RequestBody
+		isUpload := body != nil && body.Value.Content.Get("multipart/form-data") != nil
+		maxBytes := int64(maxJSONBytes)
+		if isUpload {
+			maxBytes = maxMultipartBytes
+		}
+		if c.Request.ContentLength > maxBytes {
+			abortWithRequestError(c, &http.MaxBytesError{Limit: maxBytes})
+			return
+		}
+		c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes)
+
+		options := &openapi3filter.Options{
+			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
+			// readUpload validates a form; this validator would buffer a second copy.
+			ExcludeRequestBody: isUpload,
+			// Without it, a key in another letter case would reach the handler unvalidated.
+			KeepValidatedValue: true,
+		}
+		options.WithCustomSchemaErrorFunc(formatSchemaError)
+		pathParams := make(map[string]string, len(c.Params))
+		for _, param := range c.Params {
+			pathParams[param.Key] = param.Value
+		}
+		input := &openapi3filter.RequestValidationInput{Request: c.Request, PathParams: pathParams, Route: route, Options: options}
+		if err := openapi3filter.ValidateRequest(c.Request.Context(), input); err != nil {
+			abortWithRequestError(c, err)
+		}
+	}
+}
+
+// formatSchemaError replaces a message that would repeat the schema and the value.
+func formatSchemaError(err *openapi3.SchemaError) string {
+	return strings.TrimSpace(strings.Join(err.JSONPointer(), ".") + " " + err.Reason)
+}

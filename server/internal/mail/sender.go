@@ -1,0 +1,5 @@
+// Package mail sends email.
+package mail
+
+// Sender delivers email.
+type Sender any
