@@ -1,3 +1,4 @@
+/* global jest */
 require('react-native-reanimated').setUpTests();
 
 jest.mock('@react-native-community/netinfo', () =>

@@ -1,0 +1,36 @@
+@font-face {
+  font-family: Poppins-Regular;
+  font-weight: 100 900;
+  src: url('../../assets/fonts/Poppins-Regular.ttf');
+}
+
+@font-face {
+  font-family: Poppins-Medium;
+  font-weight: 100 900;
+  src: url('../../assets/fonts/Poppins-Medium.ttf');
+}
+
+@font-face {
+  font-family: Poppins-SemiBold;
+  font-weight: 100 900;
+  src: url('../../assets/fonts/Poppins-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Poppins-Bold;
+  font-weight: 100 900;
+  src: url('../../assets/fonts/Poppins-Bold.ttf');
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  font-weight: 100 900;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}

@@ -1,0 +1,5 @@
+import type {DeviceCommand} from '../protocol';
+
+export interface PanelProps {
+  sendCommand(command: DeviceCommand): void;
+}

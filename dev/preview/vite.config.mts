@@ -1,0 +1,62 @@
+import path from 'node:path';
+import {defineConfig, type ProxyOptions} from 'vite';
+import {rnw} from 'vite-plugin-rnw';
+
+const projectDirectory = path.resolve(import.meta.dirname, '../..');
+const WORKLET_LIBRARIES = 'react-native-(keyboard-controller|zoom-toolkit)';
+
+// Babel is the slow step of the build, so it skips files without worklets.
+const canHoldWorklets = (filePath: string) =>
+  filePath.startsWith(path.join(projectDirectory, 'src')) ||
+  new RegExp(WORKLET_LIBRARIES).test(filePath);
+
+const proxy: Record<string, ProxyOptions> = {
+  '/api/': {
+    target: `http://127.0.0.1:${process.env.PORT ?? 8080}`,
+    ws: true,
+    rewrite: requestPath => requestPath.replace('/api', ''),
+    // A browser cannot set a WebSocket's headers, so the preview puts its
+    // token in the query. The server receives the header that a phone sends.
+    configure: server =>
+      server.on('proxyReqWs', (proxyRequest, request) => {
+        const query = new URLSearchParams(request.url?.split('?')[1]);
+        proxyRequest.setHeader('Authorization', `Bearer ${query.get('token')}`);
+      }),
+  },
+};
+
+export default defineConfig({
+  root: import.meta.dirname,
+  clearScreen: false,
+  plugins: [
+    rnw({
+      // The default skips the dev server's pre-bundled copies in .vite/deps.
+      exclude: new RegExp(
+        `/node_modules/(?!@?react-native|.vite/deps/${WORKLET_LIBRARIES})`,
+      ),
+      babel: filePath => ({
+        plugins: canHoldWorklets(filePath)
+          ? ['react-native-worklets/plugin']
+          : [],
+      }),
+    }),
+  ],
+  optimizeDeps: {
+    extensions: ['.png', '.ttf'],
+    rolldownOptions: {moduleTypes: {'.png': 'dataurl', '.ttf': 'dataurl'}},
+  },
+  server: {
+    port: Number(process.env.PREVIEW_PORT ?? 5173),
+    strictPort: true,
+    warmup: {clientFiles: ['./renderApp.tsx']},
+    proxy,
+  },
+  preview: {proxy},
+  build: {
+    outDir: path.join(projectDirectory, 'build/preview'),
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+  },
+});
