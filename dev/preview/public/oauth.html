@@ -1,2 +1,3 @@
 <!doctype html>
+<link rel="icon" href="data:," />
 <title>Signing in</title>

@@ -1,0 +1,11 @@
+import {defineConfig} from '@playwright/test';
+import {baseConfig} from '../support/baseConfig';
+
+export default defineConfig(baseConfig, {
+  use: {deviceScaleFactor: 2},
+  projects: [
+    {name: 'light', use: {colorScheme: 'light'}},
+    {name: 'dark', use: {colorScheme: 'dark'}},
+    {name: 'small', use: {viewport: {width: 320, height: 568}}},
+  ],
+});

@@ -1,0 +1,5 @@
+export {expect} from '@playwright/test';
+export type {ServerClient, UserClient} from './apiClient';
+export {test} from './fixtures';
+export * from './phone';
+export {START_TIME, TIME_ZONE} from './server';
