@@ -11,7 +11,7 @@ const settleTaskType = "workout:settle"
 
 func (a *App) wireWorkouts(context.Context) error {
 	a.handlers.WorkoutHandlers = httpapi.WorkoutHandlers{Workouts: a.workouts, Reader: a.reader}
-	a.handlers.HistoryHandlers = httpapi.HistoryHandlers{Reader: a.reader}
+	a.handlers.HistoryHandlers = httpapi.HistoryHandlers{Workouts: a.workouts, Reader: a.reader}
 
 	a.Jobs.AddHandler(settleTaskType, a.workouts.SettleLeague)
 	a.Jobs.AddScan("due sessions", a.workouts.SettleAllLeagues)

@@ -42,6 +42,11 @@ func (s Session) IsCounted() bool {
 	return s.State == api.SessionStateApproved || s.State == api.SessionStateUnchallenged
 }
 
+// WasAnswered reports whether the member submitted a selfie in time.
+func (s Session) WasAnswered() bool {
+	return s.State == api.SessionStateSubmitted || s.State == api.SessionStateApproved || s.State == api.SessionStateRejected
+}
+
 // SelfieRequest is the one request of a session.
 type SelfieRequest struct {
 	ID        uuid.UUID

@@ -106,6 +106,6 @@ func (s *snapshot) loadActivitySubjects(events []model.LeagueEvent) (map[uuid.UU
 			sessionsByRef[session.Request.ID] = &session
 		}
 	}
-	selfies, err := s.renderSelfies(lo.Filter(sessions, func(session model.Session, _ int) bool { return session.Selfie != nil }))
+	selfies, err := s.renderSelfies(lo.Filter(sessions, hasSelfie))
 	return sessionsByRef, lo.KeyBy(selfies, func(selfie api.Selfie) uuid.UUID { return selfie.ID }), err
 }

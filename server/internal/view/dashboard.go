@@ -26,8 +26,16 @@ func (r *Reader) GetDashboard(ctx context.Context, leagueID, viewerID uuid.UUID)
 		if err != nil {
 			return api.Dashboard{}, err
 		}
+		history, err := workout.LoadHistory(s.db, league, s.now, workout.HistoryScope{})
+		if err != nil {
+			return api.Dashboard{}, err
+		}
 		bounds := league.FindWeek(s.now)
-		results, err := s.loadWeekResults(league, bounds, league.WeeklyGoal)
+		results, err := s.loadWeekResults(league, history, bounds)
+		if err != nil {
+			return api.Dashboard{}, err
+		}
+		recap, err := s.loadRecap(league, history)
 		if err != nil {
 			return api.Dashboard{}, err
 		}
@@ -41,6 +49,7 @@ func (r *Reader) GetDashboard(ctx context.Context, leagueID, viewerID uuid.UUID)
 			Week:               results.Week,
 			DaysLeft:           s.countDaysLeft(bounds),
 			Progress:           results.Progress,
+			Streak:             history.CalculateTotals(viewerID).CurrentStreak,
 			Days:               results.Days,
 			Standings:          results.Standings,
 			CanStart:           blocker == nil,
@@ -48,7 +57,8 @@ func (r *Reader) GetDashboard(ctx context.Context, leagueID, viewerID uuid.UUID)
 			ActiveSession:      tasks.activeSession,
 			OpenSessions:       tasks.openSessions,
 			PendingReviews:     tasks.pendingReviews,
-			AwayWeeks:          []api.AwayWeek{},
+			Recap:              recap,
+			AwayWeeks:          s.renderAwayWeeks(league, history),
 			Sequence:           league.LastSequence,
 		}, nil
 	})
@@ -76,25 +86,20 @@ func (r *Reader) GetHome(ctx context.Context, viewerID uuid.UUID) (api.Home, err
 }
 
 func (s *snapshot) loadSummaries(leagues []access.League) ([]api.LeagueSummary, error) {
-	if len(leagues) == 0 {
-		return []api.LeagueSummary{}, nil
+	histories, err := workout.LoadHistories(s.db, leagues, s.now, workout.HistoryScope{UserID: &s.viewerID})
+	if err != nil {
+		return nil, err
 	}
-	currentWeeks := lo.Map(leagues, func(league access.League, _ int) []any {
-		return []any{league.ID, league.FindWeek(s.now).Key}
-	})
-	var sessions []model.Session
-	err := s.db.Where("user_id = ? AND (league_id, week_key) IN ?", s.viewerID, currentWeeks).Find(&sessions).Error
-	sessionsByLeague := lo.GroupBy(sessions, func(session model.Session) uuid.UUID { return session.LeagueID })
 	return lo.Map(leagues, func(league access.League, _ int) api.LeagueSummary {
 		bounds := league.FindWeek(s.now)
 		return api.LeagueSummary{
 			League:   s.renderLeague(league),
 			Week:     s.renderWeek(league, bounds),
 			DaysLeft: s.countDaysLeft(bounds),
-			Progress: workout.CalculateProgress(sessionsByLeague[league.ID], league.WeeklyGoal),
+			Progress: histories[league.ID].GetProgress(s.viewerID, bounds.Key),
 			Sequence: league.LastSequence,
 		}
-	}), err
+	}), nil
 }
 
 // loadTasks covers the given leagues, and the viewer's active session in any league.

@@ -105,6 +105,10 @@ func (s *snapshot) renderRequest(league access.League, request model.SelfieReque
 	return rendered
 }
 
+func hasSelfie(session model.Session, _ int) bool {
+	return session.Selfie != nil
+}
+
 // renderSelfies takes sessions that each have a visible selfie. It runs one query.
 func (s *snapshot) renderSelfies(sessions []model.Session) ([]api.Selfie, error) {
 	commentCounts, err := s.countComments(lo.Map(sessions, func(session model.Session, _ int) uuid.UUID {

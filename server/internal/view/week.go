@@ -2,6 +2,7 @@ package view
 
 import (
 	"cmp"
+	"context"
 	"slices"
 
 	"github.com/google/uuid"
@@ -15,6 +16,25 @@ import (
 	"sweatproof/server/internal/week"
 	"sweatproof/server/internal/workout"
 )
+
+// GetWeekResults returns the standings of the current week or of a past one.
+func (r *Reader) GetWeekResults(ctx context.Context, leagueID, viewerID uuid.UUID, weekKey string) (api.WeekResults, error) {
+	return readWorkouts(ctx, r, viewerID, func(s *snapshot) (api.WeekResults, error) {
+		league, err := s.findLeague(leagueID)
+		if err != nil {
+			return api.WeekResults{}, err
+		}
+		bounds, err := s.findWeek(league, weekKey)
+		if err != nil {
+			return api.WeekResults{}, err
+		}
+		history, err := workout.LoadHistory(s.db, league, s.now, workout.HistoryScope{WeekKey: weekKey})
+		if err != nil {
+			return api.WeekResults{}, err
+		}
+		return s.loadWeekResults(league, history, bounds)
+	})
+}
 
 // findWeek resolves the key of the current week or of a past week of league.
 func (s *snapshot) findWeek(league access.League, weekKey string) (week.Bounds, error) {
@@ -46,20 +66,26 @@ func (s *snapshot) countDaysLeft(bounds week.Bounds) int {
 	return week.DayCount - bounds.FindDayIndex(s.now)
 }
 
-// loadWeekResults ranks the current members by their count in one week.
-func (s *snapshot) loadWeekResults(league access.League, bounds week.Bounds, goal int) (api.WeekResults, error) {
+func (s *snapshot) loadWeekResults(league access.League, history *workout.History, bounds week.Bounds) (api.WeekResults, error) {
 	var sessions []model.Session
-	err := s.querySessions().Where("sessions.league_id = ? AND week_key = ?", league.ID, bounds.Key).
+	err := s.querySessions().Where("sessions.league_id = ? AND week_key = ? AND sessions.user_id = ?", league.ID, bounds.Key, s.viewerID).
 		Order("started_at").Find(&sessions).Error
-	if err != nil {
-		return api.WeekResults{}, err
-	}
-	sessionsByUser := lo.GroupBy(sessions, func(session model.Session) uuid.UUID { return session.UserID })
-	standings := lo.Map(league.ListActiveMembers(), func(member access.Member, _ int) api.Standing {
+	return api.WeekResults{
+		Week:      s.renderWeek(league, bounds),
+		Progress:  history.GetProgress(s.viewerID, bounds.Key),
+		Days:      s.renderDays(bounds, sessions),
+		Standings: renderStandings(league, history, bounds),
+	}, err
+}
+
+// renderStandings ranks the current members who had joined by the end of a week.
+func renderStandings(league access.League, history *workout.History, bounds week.Bounds) []api.Standing {
+	standings := lo.FilterMap(league.ListActiveMembers(), func(member access.Member, _ int) (api.Standing, bool) {
 		return api.Standing{
 			Member:   RenderPerson(league, member.UserID),
-			Progress: workout.CalculateProgress(sessionsByUser[member.UserID], goal),
-		}
+			Progress: history.GetProgress(member.UserID, bounds.Key),
+			Streak:   history.CalculateTotals(member.UserID).CurrentStreak,
+		}, history.HadJoined(member.UserID, bounds)
 	})
 	slices.SortStableFunc(standings, func(first, second api.Standing) int {
 		return cmp.Or(
@@ -67,12 +93,13 @@ func (s *snapshot) loadWeekResults(league access.League, bounds week.Bounds, goa
 			cmp.Compare(second.Progress.PendingCount, first.Progress.PendingCount),
 		)
 	})
-	return api.WeekResults{
-		Week:      s.renderWeek(league, bounds),
-		Progress:  workout.CalculateProgress(sessionsByUser[s.viewerID], goal),
-		Days:      s.renderDays(bounds, sessionsByUser[s.viewerID]),
-		Standings: standings,
-	}, nil
+	return standings
+}
+
+func (s *snapshot) renderAwayWeeks(league access.League, history *workout.History) []api.AwayWeek {
+	return lo.Map(workout.ListMarkableWeeks(league.League, s.now), func(bounds week.Bounds, _ int) api.AwayWeek {
+		return api.AwayWeek{Week: s.renderWeek(league, bounds), Away: history.GetProgress(s.viewerID, bounds.Key).Away}
+	})
 }
 
 func (s *snapshot) renderDays(bounds week.Bounds, sessions []model.Session) []api.Day {

@@ -101,6 +101,9 @@ func AbandonSessions(write *event.LeagueWrite, userID uuid.UUID) error {
 // AbandonReviews ends the sessions of userID that await review, before that
 // user's selfies are deleted.
 func AbandonReviews(write *event.LeagueWrite, userID uuid.UUID) error {
+	if err := ApplyDueTransitions(write); err != nil {
+		return err
+	}
 	var sessions []*model.Session
 	err := write.DB.Where(model.Session{UserID: userID, LeagueID: write.League.ID, State: api.SessionStateSubmitted}).
 		Find(&sessions).Error

@@ -39,6 +39,9 @@ func createSession(write *event.LeagueWrite, userID uuid.UUID, input api.Session
 	if err := ApplyDueTransitions(write); err != nil {
 		return nil, err
 	}
+	if err := advanceCheckpoint(write); err != nil {
+		return nil, err
+	}
 	weekKey := write.League.FindWeek(write.Now).Key
 	var weekSessions []model.Session
 	err := write.DB.Where(model.Session{LeagueID: write.League.ID, WeekKey: weekKey, UserID: userID}).Find(&weekSessions).Error
