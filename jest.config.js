@@ -1,5 +1,6 @@
 const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
+  '@notifee',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs/toolkit',

@@ -36,7 +36,7 @@ export const DevicePanel = ({sendCommand}: PanelProps) => {
       <form className="row" action={openLink}>
         <label>
           Deep link
-          <input name="url" placeholder="sweatproof://join/ABC234" required />
+          <input name="url" placeholder="sweatproof://invite/ABC234" required />
         </label>
         <button>Open</button>
       </form>
