@@ -94,6 +94,11 @@ func (l League) GetMember(userID uuid.UUID) Member {
 	return member
 }
 
+// HasJoined reports whether userID is a current or a former member.
+func (l League) HasJoined(userID uuid.UUID) bool {
+	return l.GetMember(userID).Status != ""
+}
+
 // ListActiveMembers returns the current members, longest-standing first.
 func (l League) ListActiveMembers() []Member {
 	return lo.Filter(l.Members, func(member Member, _ int) bool { return member.IsActive() })

@@ -1,4 +1,4 @@
-// Package account manages sign-in, access tokens and profiles.
+// Package account manages sign-in, access tokens, profiles, blocks and account deletion.
 package account
 
 import (
@@ -58,15 +58,28 @@ func (s *Service) SignIn(ctx context.Context, input api.SignInInput) (AccessToke
 	if err != nil {
 		return AccessToken{}, err
 	}
+	var grant *model.AppleGrant
+	if provider.Kind == api.ProviderKindApple && input.AuthorizationCode != nil {
+		// Apple's tokens have a single audience.
+		if grant, err = identity.ExchangeAppleCode(ctx, provider.Provider, idToken.Audience[0], *input.AuthorizationCode); err != nil {
+			return AccessToken{}, err
+		}
+	}
 
 	session := model.AuthSession{ID: model.NewID(), ExpiresAt: model.ReadClock(s.Clock).Add(tokenLifetime)}
 	err = s.Log.Write(ctx, func(tx *event.Transaction) error {
-		user, err := s.lockOrCreateUser(tx, model.Identity{ProviderID: provider.ID, Subject: idToken.Subject})
+		subject := model.Identity{ProviderID: provider.ID, Subject: idToken.Subject}
+		user, err := s.lockOrCreateUser(tx, subject)
 		if err != nil {
 			return err
 		}
 		if user.Suspended {
 			return apperror.New(api.ErrorCodeAccountSuspended, "a moderator has suspended this account")
+		}
+		if grant != nil {
+			if err := tx.DB.Model(&subject).Updates(model.Identity{AppleGrant: grant}).Error; err != nil {
+				return err
+			}
 		}
 		session.UserID = user.ID
 		return tx.DB.Create(&session).Error

@@ -1,7 +1,31 @@
 package app
 
-import "context"
+import (
+	"context"
+
+	"sweatproof/server/internal/httpapi"
+	"sweatproof/server/internal/mail"
+	"sweatproof/server/internal/moderation"
+)
 
 func (a *App) wirePrivacy(context.Context) error {
+	settings := a.Config.Moderation
+	if a.MailSender == nil && settings.SMTP.Host != "" {
+		a.MailSender = mail.SMTPSender{Relay: settings.SMTP}
+	}
+	reports := &moderation.Service{
+		DB:              a.DB,
+		Clock:           a.Clock,
+		Log:             a.log,
+		MailSender:      a.MailSender,
+		ModeratorEmails: settings.ListModerators(),
+		PublicURL:       a.Config.PublicURL,
+	}
+	a.handlers.PrivacyHandlers = httpapi.PrivacyHandlers{Accounts: a.accounts, Leagues: a.leagues, Moderation: reports, Reader: a.reader}
+
+	a.Jobs.AddScan("Apple revocations", a.accounts.RevokeAppleGrants)
+	if a.MailSender != nil {
+		a.Jobs.AddScan("report mail", reports.SendDueMail)
+	}
 	return nil
 }

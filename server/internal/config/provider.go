@@ -4,6 +4,8 @@ import (
 	"errors"
 	"fmt"
 
+	"github.com/golang-jwt/jwt/v5"
+
 	"sweatproof/server/api"
 )
 
@@ -18,6 +20,11 @@ type Provider struct {
 	AndroidClientID string           `env:"ANDROID_CLIENT_ID"`
 	RedirectURL     string           `env:"REDIRECT_URL"      envDefault:"app.sweatproof:/oauth"`
 	Scopes          []string         `env:"SCOPES"            envDefault:"openid,profile"`
+
+	// The Sign in with Apple key, which a provider of kind apple requires.
+	AppleTeamID     string `env:"APPLE_TEAM_ID"`
+	AppleKeyID      string `env:"APPLE_KEY_ID"`
+	ApplePrivateKey string `env:"APPLE_PRIVATE_KEY"`
 }
 
 // GetClientID returns "" when the provider is not offered on platform.
@@ -47,6 +54,19 @@ func validateProviders(providers []Provider) error {
 		if provider.IOSClientID == "" && provider.AndroidClientID == "" {
 			problems = append(problems, fmt.Errorf("%[1]sIOS_CLIENT_ID or %[1]sANDROID_CLIENT_ID must be set", prefix))
 		}
+		if provider.Kind == api.ProviderKindApple {
+			problems = append(problems, provider.validateAppleKey(prefix))
+		}
 	}
 	return errors.Join(problems...)
+}
+
+func (p Provider) validateAppleKey(prefix string) error {
+	if p.AppleTeamID == "" || p.AppleKeyID == "" {
+		return fmt.Errorf("%[1]sAPPLE_TEAM_ID and %[1]sAPPLE_KEY_ID must be set when %[1]sKIND is apple", prefix)
+	}
+	if _, err := jwt.ParseECPrivateKeyFromPEM([]byte(p.ApplePrivateKey)); err != nil {
+		return fmt.Errorf("%sAPPLE_PRIVATE_KEY must be the content of a .p8 file: %w", prefix, err)
+	}
+	return nil
 }

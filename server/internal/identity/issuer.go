@@ -1,4 +1,4 @@
-// Package identity verifies OpenID Connect ID tokens.
+// Package identity verifies OpenID Connect ID tokens and manages grants at Apple.
 package identity
 
 import (
@@ -15,7 +15,7 @@ import (
 	"sweatproof/server/internal/apperror"
 )
 
-const requestTimeout = 10 * time.Second
+var httpClient = &http.Client{Timeout: 10 * time.Second}
 
 // Issuer is one OpenID Connect issuer. It is discovered on first use, so its
 // outage does not keep the server from starting.
@@ -31,7 +31,7 @@ func NewIssuer(issuerURL string) *Issuer {
 
 // WithHTTPClient returns a context whose OAuth requests have a timeout.
 func WithHTTPClient(ctx context.Context) context.Context {
-	return oidc.ClientContext(ctx, &http.Client{Timeout: requestTimeout})
+	return oidc.ClientContext(ctx, httpClient)
 }
 
 // Discover returns the issuer's endpoints and keys.

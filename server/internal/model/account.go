@@ -25,6 +25,14 @@ type Identity struct {
 	ProviderID string `gorm:"primaryKey"`
 	Subject    string `gorm:"primaryKey"`
 	UserID     uuid.UUID
+	AppleGrant *AppleGrant `gorm:"serializer:json"`
+}
+
+// AppleGrant is the authorization that account deletion revokes at Apple.
+type AppleGrant struct {
+	ProviderID   string `json:"providerId"`
+	ClientID     string `json:"clientId"`
+	RefreshToken string `json:"refreshToken"`
 }
 
 // AuthSession is one sign-in on one device. Deleting it revokes its tokens.
