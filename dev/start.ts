@@ -24,6 +24,7 @@ Sweatproof is running. Open the preview and sign in as Maya Okafor.
 
   Preview      http://localhost:${env.PREVIEW_PORT}
   API          http://${env.DEV_HOST}:${env.PORT}
+  Console      http://${env.DEV_HOST}:${env.PORT}/console
   OIDC issuer  http://${env.DEV_HOST}:${env.ISSUER_PORT}
   Metro        ${startsMetro ? `http://localhost:${env.METRO_PORT}` : 'off'}
 

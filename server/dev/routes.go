@@ -17,6 +17,7 @@ func (s *devServer) registerRoutes(routes *gin.RouterGroup) {
 	routes.GET("/clock", s.getClock)
 	routes.POST("/clock", s.advanceClock)
 	routes.GET("/sign-in-input", func(c *gin.Context) { c.JSON(http.StatusOK, s.createSignInInput(c.Query("name"))) })
+	routes.GET("/mail", gin.WrapH(&s.sentMail))
 	routes.GET("/photo", func(c *gin.Context) { c.Data(http.StatusOK, "image/jpeg", seed.DrawSamplePhoto()) })
 }
 

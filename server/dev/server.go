@@ -12,6 +12,7 @@ import (
 	"time"
 
 	"sweatproof/server/dev/issuer"
+	"sweatproof/server/dev/mailbox"
 	"sweatproof/server/dev/seed"
 	"sweatproof/server/internal/app"
 	"sweatproof/server/internal/model"
@@ -22,6 +23,7 @@ type devServer struct {
 	clock    *adjustableClock
 	issuer   *issuer.Issuer
 	listener net.Listener
+	sentMail mailbox.Mailbox
 }
 
 // newDevServer starts the issuer and prepares the App and its data.
@@ -48,8 +50,9 @@ func newDevServer(ctx context.Context, s settings) (*devServer, error) {
 		return nil, err
 	}
 	dependencies := app.Dependencies{
-		Clock:  server.clock,
-		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Clock:      server.clock,
+		MailSender: &server.sentMail,
+		Logger:     slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 	}
 	if server.app, err = app.New(ctx, cfg, dependencies); err != nil {
 		return nil, err

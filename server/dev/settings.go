@@ -72,6 +72,10 @@ func (s settings) loadConfig(serverURL, issuerURL string) (config.Config, error)
 		"PROVIDER_0_ISSUER":            issuerURL,
 		"PROVIDER_0_IOS_CLIENT_ID":     issuer.AppClientID,
 		"PROVIDER_0_ANDROID_CLIENT_ID": issuer.AppClientID,
+		"CONSOLE_ISSUER":               issuerURL,
+		"CONSOLE_CLIENT_ID":            issuer.ConsoleClientID,
+		"CONSOLE_CLIENT_SECRET":        issuer.ConsoleClientSecret,
+		"MODERATOR_EMAILS":             issuer.Moderator.GetEmail(),
 	}
 	maps.Copy(environment, env.ToMap(os.Environ()))
 	return config.Load(environment)
