@@ -25,3 +25,12 @@ CREATE TABLE reactions (
     PRIMARY KEY (message_id, emoji, user_id)
 );
 CREATE INDEX ON reactions (user_id);
+
+-- Chat images that no message has claimed yet.
+CREATE TABLE unattached_images (
+    image_id   uuid PRIMARY KEY REFERENCES images ON DELETE CASCADE,
+    expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON unattached_images (expires_at);
+
+CREATE INDEX ON reports (target_id);

@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"sweatproof/server/internal/access"
 	"sweatproof/server/internal/model"
@@ -17,6 +18,7 @@ type LeagueWrite struct {
 	Now time.Time
 
 	events    []model.LeagueEvent
+	messages  Messages
 	deadlines []time.Time
 }
 
@@ -39,6 +41,13 @@ func (w *LeagueWrite) AppendAt(createdAt time.Time, eventType model.EventType, a
 	return w.League.LastSequence
 }
 
+// AppendMessage adds the "message.new" event of a message that this transaction
+// created, which spares reading the message back for delivery.
+func (w *LeagueWrite) AppendMessage(message model.MessageDetails) {
+	w.Append(model.EventMessageNew, message.SenderID, message.ID)
+	w.messages = lo.Assign(w.messages, Messages{message.ID: message})
+}
+
 // AddDeadline asks for the league's due transitions to be applied at dueAt.
 func (w *LeagueWrite) AddDeadline(dueAt time.Time) {
 	w.deadlines = append(w.deadlines, dueAt)
@@ -54,4 +63,21 @@ func (w *LeagueWrite) UpdateLeague(fieldNames ...string) error {
 func (w *LeagueWrite) ReloadMembers() (err error) {
 	w.League, err = access.LoadMembers(w.DB, w.League.League)
 	return err
+}
+
+// store writes the appended events and loads what their delivery needs, so that
+// a listener does not have to query the database.
+func (w *LeagueWrite) store() (LeagueCommit, error) {
+	for _, event := range w.events {
+		err := w.DB.Exec(`WITH appended AS (
+				INSERT INTO league_events (league_id, sequence, type, actor_id, ref_id, created_at) VALUES (?, ?, ?, ?, ?, ?)
+			) UPDATE leagues SET last_sequence = ? WHERE id = ?`,
+			event.LeagueID, event.Sequence, event.Type, event.ActorID, event.RefID, event.CreatedAt,
+			event.Sequence, event.LeagueID).Error
+		if err != nil {
+			return LeagueCommit{}, err
+		}
+	}
+	loaded, err := LoadMessages(w.DB, lo.Without(ListMessageIDs(w.events), lo.Keys(w.messages)...))
+	return LeagueCommit{League: w.League, Events: w.events, Messages: lo.Assign(w.messages, loaded), Deadlines: w.deadlines}, err
 }

@@ -31,6 +31,8 @@ type LeagueCommit struct {
 	// are the recipients of Events.
 	League access.League
 	Events []model.LeagueEvent
+	// Messages are those that Events refer to, as the transaction left them.
+	Messages Messages
 	// Deadlines are the times of newly scheduled session transitions.
 	Deadlines []time.Time
 }

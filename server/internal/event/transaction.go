@@ -116,14 +116,11 @@ func (t *Transaction) storeEvents() error {
 		if len(write.events) == 0 {
 			continue
 		}
-		if err := t.DB.Create(&write.events).Error; err != nil {
+		stored, err := write.store()
+		if err != nil {
 			return err
 		}
-		if err := write.UpdateLeague("LastSequence"); err != nil {
-			return err
-		}
-		t.commit.Leagues = append(t.commit.Leagues,
-			LeagueCommit{League: write.League, Events: write.events, Deadlines: write.deadlines})
+		t.commit.Leagues = append(t.commit.Leagues, stored)
 	}
 	return nil
 }

@@ -34,3 +34,14 @@ type Reaction struct {
 	UserID    uuid.UUID `gorm:"primaryKey"`
 	CreatedAt time.Time
 }
+
+// MessageDetails is a message with all that is needed to render it for any viewer.
+type MessageDetails struct {
+	Message
+	ReporterIDs IDList
+	Image       *Image `gorm:"-"`
+	// Reactions are oldest first.
+	Reactions []Reaction `gorm:"-"`
+	// ReplyTo holds only Message and ReporterIDs.
+	ReplyTo *MessageDetails `gorm:"-"`
+}
