@@ -68,8 +68,12 @@ func ListLeagues(db *gorm.DB, userID uuid.UUID) ([]League, error) {
 
 // SelectLeagueIDs is a subquery for the leagues that userID is a current member of.
 func SelectLeagueIDs(db *gorm.DB, userID uuid.UUID) *gorm.DB {
-	return db.Model(&model.Membership{}).Select("league_id").
-		Where("user_id = ? AND status = ?", userID, model.MembershipActive)
+	return SelectJoinedLeagueIDs(db, userID).Where("status = ?", model.MembershipActive)
+}
+
+// SelectJoinedLeagueIDs is SelectLeagueIDs with the user's former leagues.
+func SelectJoinedLeagueIDs(db *gorm.DB, userID uuid.UUID) *gorm.DB {
+	return db.Model(&model.Membership{}).Select("league_id").Where("user_id = ?", userID)
 }
 
 // LoadMembers completes a league row without checking anyone's access.

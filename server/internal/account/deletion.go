@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"sweatproof/server/internal/access"
 	"sweatproof/server/internal/event"
 	"sweatproof/server/internal/identity"
 	"sweatproof/server/internal/league"
@@ -42,7 +43,7 @@ func (s *Service) Delete(ctx context.Context, userID uuid.UUID) error {
 // Erase deletes the account of a locked user. What lies outside PostgreSQL is
 // queued in the same transaction, so a crash cannot leave the deletion half done.
 func Erase(tx *event.Transaction, userID uuid.UUID) error {
-	writes, err := tx.LockLeagues(tx.DB.Model(&model.Membership{}).Select("league_id").Where("user_id = ?", userID))
+	writes, err := tx.LockLeagues(access.SelectJoinedLeagueIDs(tx.DB, userID))
 	if err != nil {
 		return err
 	}

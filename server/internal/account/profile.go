@@ -41,7 +41,7 @@ func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, update ap
 		if err != nil || user.DisplayName == previousName {
 			return err
 		}
-		return AnnounceProfileChange(tx, userID)
+		return announceProfileChange(tx, userID)
 	})
 }
 
@@ -73,12 +73,11 @@ func (s *Service) replaceAvatar(ctx context.Context, userID uuid.UUID, image *mo
 				return err
 			}
 		}
-		return AnnounceProfileChange(tx, userID)
+		return announceProfileChange(tx, userID)
 	})
 }
 
-// AnnounceProfileChange appends "member.updated" to each current league of a locked user.
-func AnnounceProfileChange(tx *event.Transaction, userID uuid.UUID) error {
+func announceProfileChange(tx *event.Transaction, userID uuid.UUID) error {
 	writes, err := tx.LockLeagues(access.SelectLeagueIDs(tx.DB, userID))
 	for _, write := range writes {
 		write.Append(model.EventMemberUpdated, userID, userID)

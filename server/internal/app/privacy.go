@@ -3,12 +3,14 @@ package app
 import (
 	"context"
 
+	"sweatproof/server/internal/console"
 	"sweatproof/server/internal/httpapi"
 	"sweatproof/server/internal/mail"
 	"sweatproof/server/internal/moderation"
+	"sweatproof/server/internal/pages"
 )
 
-func (a *App) wirePrivacy(context.Context) error {
+func (a *App) wirePrivacy(ctx context.Context) error {
 	settings := a.Config.Moderation
 	if a.MailSender == nil && settings.SMTP.Host != "" {
 		a.MailSender = mail.SMTPSender{Relay: settings.SMTP}
@@ -27,5 +29,12 @@ func (a *App) wirePrivacy(context.Context) error {
 	if a.MailSender != nil {
 		a.Jobs.AddScan("report mail", reports.SendDueMail)
 	}
+
+	pages.RegisterRoutes(a.Engine, a.Config)
+	if settings.ConsoleIssuer == "" {
+		a.Logger.WarnContext(ctx, "CONSOLE_ISSUER is not set; reports are stored, but no moderator can review them")
+		return nil
+	}
+	console.New(a.Config, reports, a.images).RegisterRoutes(a.Engine)
 	return nil
 }

@@ -2,7 +2,6 @@ package identity
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"net/http"
 	"net/url"
@@ -12,8 +11,6 @@ import (
 	"github.com/golang-jwt/jwt/v5"
 	"golang.org/x/oauth2"
 
-	"sweatproof/server/api"
-	"sweatproof/server/internal/apperror"
 	"sweatproof/server/internal/config"
 	"sweatproof/server/internal/model"
 )
@@ -32,11 +29,8 @@ func ExchangeAppleCode(ctx context.Context, provider config.Provider, clientID, 
 		Endpoint:     oauth2.Endpoint{TokenURL: provider.Issuer + "/auth/token", AuthStyle: oauth2.AuthStyleInParams},
 	}
 	token, err := client.Exchange(WithHTTPClient(ctx), code)
-	if refusal, ok := errors.AsType[*oauth2.RetrieveError](err); ok && refusal.ErrorCode == "invalid_grant" {
-		return nil, apperror.New(api.ErrorCodeSignInRefused, "authorizationCode is invalid, expired or already used")
-	}
 	if err != nil {
-		return nil, fmt.Errorf("%w: %w", apperror.New(api.ErrorCodeUnavailable, "authorizationCode could not be exchanged"), err)
+		return nil, ClassifyExchangeError(err)
 	}
 	return &model.AppleGrant{ProviderID: provider.ID, ClientID: clientID, RefreshToken: token.RefreshToken}, nil
 }

@@ -3,13 +3,16 @@ package identity
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"net/http"
 	"slices"
+	"strings"
 	"sync/atomic"
 	"time"
 
 	"github.com/coreos/go-oidc/v3/oidc"
+	"golang.org/x/oauth2"
 
 	"sweatproof/server/api"
 	"sweatproof/server/internal/apperror"
@@ -41,7 +44,7 @@ func (i *Issuer) Discover(ctx context.Context) (*oidc.Provider, error) {
 	}
 	provider, err := oidc.NewProvider(WithHTTPClient(ctx), i.url)
 	if err != nil {
-		return nil, fmt.Errorf("%w: %w", apperror.New(api.ErrorCodeUnavailable, "issuer %s is unreachable", i.url), err)
+		return nil, i.wrapOutage(err)
 	}
 	i.discovered.Store(provider)
 	return provider, nil
@@ -58,6 +61,9 @@ func (i *Issuer) Verify(ctx context.Context, rawToken string, clientIDs []string
 	token, err := provider.Verifier(&oidc.Config{SkipClientIDCheck: true}).Verify(ctx, rawToken)
 	isOwnClient := func(audience string) bool { return audience != "" && slices.Contains(clientIDs, audience) }
 	switch {
+	// go-oidc flattens the cause of a failed key download into its message.
+	case err != nil && strings.Contains(err.Error(), "fetching keys"):
+		return nil, i.wrapOutage(err)
 	case err != nil:
 		return nil, apperror.New(api.ErrorCodeSignInRefused, "idToken is invalid: %v", err)
 	case !slices.ContainsFunc(token.Audience, isOwnClient):
@@ -68,4 +74,17 @@ func (i *Issuer) Verify(ctx context.Context, rawToken string, clientIDs []string
 		return nil, apperror.New(api.ErrorCodeSignInRefused, "idToken has no subject")
 	}
 	return token, nil
+}
+
+// ClassifyExchangeError tells a refused authorization code from an outage or a
+// misconfiguration, which the person who signs in cannot fix.
+func ClassifyExchangeError(err error) error {
+	if refusal, ok := errors.AsType[*oauth2.RetrieveError](err); ok && refusal.ErrorCode == "invalid_grant" {
+		return apperror.New(api.ErrorCodeSignInRefused, "the authorization code is invalid, expired or already used")
+	}
+	return fmt.Errorf("%w: %w", apperror.New(api.ErrorCodeUnavailable, "the authorization code could not be exchanged"), err)
+}
+
+func (i *Issuer) wrapOutage(cause error) error {
+	return fmt.Errorf("%w: %w", apperror.New(api.ErrorCodeUnavailable, "issuer %s is unreachable", i.url), cause)
 }

@@ -23,18 +23,23 @@ const (
 
 var (
 	codePattern = regexp.MustCompile(`^[` + inviteAlphabet + `]{6}$`)
-	// The greedy prefix selects the last match, which follows the league's name
-	// in a share message.
-	embeddedCodePattern = regexp.MustCompile(`(?s).*(?:INVITE/|CODE:?\s+)([` + inviteAlphabet + `]{6})\b`)
-	separatorPattern    = regexp.MustCompile(`[\s\p{Z}\p{Pd}\p{Cf}\x{2212}\x{30FC}]`)
+	// A link takes precedence, because an ordinary word may follow "code". The greedy
+	// prefix selects the last match, which follows the league's name in a share message.
+	embeddedCodePatterns = []*regexp.Regexp{
+		regexp.MustCompile(`(?s).*INVITE/([` + inviteAlphabet + `]{6})\b`),
+		regexp.MustCompile(`(?s).*CODE:?\s+([` + inviteAlphabet + `]{6})\b`),
+	}
+	separatorPattern = regexp.MustCompile(`[\s\p{Z}\p{Pd}\p{Cf}\x{2212}\x{30FC}]`)
 )
 
 // ParseInviteCode extracts the code from what a user typed or pasted: the code
 // in any case, width and grouping, an invite link, or a share message.
 func ParseInviteCode(input string) (string, bool) {
 	normalized := strings.ToUpper(norm.NFKC.String(input))
-	if match := embeddedCodePattern.FindStringSubmatch(normalized); match != nil {
-		return match[1], true
+	for _, pattern := range embeddedCodePatterns {
+		if match := pattern.FindStringSubmatch(normalized); match != nil {
+			return match[1], true
+		}
 	}
 	if code := separatorPattern.ReplaceAllString(normalized, ""); codePattern.MatchString(code) {
 		return code, true
