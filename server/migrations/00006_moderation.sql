@@ -9,7 +9,6 @@ ALTER TABLE reports
 CREATE INDEX ON reports (created_at, id);
 CREATE INDEX ON reports (created_at, id) WHERE status = 'open';
 CREATE INDEX ON reports (author_id);
-CREATE INDEX ON reports (target_id);
 
 CREATE TABLE audit_entries (
     id              uuid PRIMARY KEY,

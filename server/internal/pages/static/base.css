@@ -61,27 +61,62 @@
   }
 }
 
-* { box-sizing: border-box; margin: 0; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
 
 body {
   background: var(--background);
   color: var(--on-surface);
-  font: 0.9375rem/1.47 Poppins, system-ui, sans-serif;
+  font:
+    0.9375rem/1.47 Poppins,
+    system-ui,
+    sans-serif;
   overflow-wrap: anywhere;
 }
 
-h1, h2, strong { font-weight: 600; }
-h1 { font-size: 1.5rem; line-height: 1.33; }
-h2 { font-size: 1.0625rem; }
-a { color: var(--primary); }
-ul { padding-left: 20px; color: var(--on-surface-variant); }
-:focus-visible { outline: 3px solid var(--primary); outline-offset: 2px; }
-.header :focus-visible { outline-color: var(--accent); }
+h1,
+h2,
+strong {
+  font-weight: 600;
+}
+h1 {
+  font-size: 1.5rem;
+  line-height: 1.33;
+}
+h2 {
+  font-size: 1.0625rem;
+}
+a {
+  color: var(--primary);
+}
+ul {
+  padding-left: 20px;
+  color: var(--on-surface-variant);
+}
+:focus-visible {
+  outline: 3px solid var(--primary);
+  outline-offset: 2px;
+}
+.header :focus-visible {
+  outline-color: var(--accent);
+}
 
-.secondary { color: var(--on-surface-variant); }
-.caption { color: var(--on-surface-variant); font-size: 0.8125rem; }
-.footer { text-align: center; }
-.footer a { display: inline-block; padding: 12px; }
+.secondary {
+  color: var(--on-surface-variant);
+}
+.caption {
+  color: var(--on-surface-variant);
+  font-size: 0.8125rem;
+}
+.footer {
+  text-align: center;
+}
+.footer a {
+  display: inline-block;
+  padding: 12px;
+}
 
 .header {
   position: relative;
@@ -101,18 +136,44 @@ ul { padding-left: 20px; color: var(--on-surface-variant); }
   padding: 12px 20px;
 }
 
-.brand { display: flex; align-items: center; gap: 10px; font-size: 1.25rem; font-weight: 600; }
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  font-size: 1.25rem;
+  font-weight: 600;
+}
 
 .gradient {
   min-height: 420px;
   margin-top: -24px;
   padding: 48px 16px;
-  background: linear-gradient(var(--gradient-start) 130px, var(--gradient-end) 240px, var(--background) 420px) no-repeat;
+  background: linear-gradient(
+      var(--gradient-start) 130px,
+      var(--gradient-end) 240px,
+      var(--background) 420px
+    )
+    no-repeat;
 }
 
-.page { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; max-width: 1000px; margin: auto; }
-.page.narrow { max-width: 460px; }
-.page-title { display: flex; align-items: center; gap: 8px; min-height: 44px; padding: 0 8px; color: var(--on-header); }
+.page {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 12px;
+  max-width: 1000px;
+  margin: auto;
+}
+.page.narrow {
+  max-width: 460px;
+}
+.page-title {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  min-height: 44px;
+  padding: 0 8px;
+  color: var(--on-header);
+}
 
 .card {
   display: grid;
@@ -125,9 +186,17 @@ ul { padding-left: 20px; color: var(--on-surface-variant); }
   box-shadow: 0 2px 10px #10151f0f;
 }
 
-.card.centered { justify-items: center; padding-top: 32px; text-align: center; }
+.card.centered {
+  justify-items: center;
+  padding-top: 32px;
+  text-align: center;
+}
 
-.icon-definitions { position: absolute; width: 0; height: 0; }
+.icon-definitions {
+  position: absolute;
+  width: 0;
+  height: 0;
+}
 
 .icon {
   flex: none;
@@ -151,8 +220,15 @@ ul { padding-left: 20px; color: var(--on-surface-variant); }
   color: var(--tone, var(--primary));
 }
 
-.emblem.large { width: 104px; height: 104px; }
-.emblem.large .icon { width: 50px; height: 50px; stroke-width: 1.6; }
+.emblem.large {
+  width: 104px;
+  height: 104px;
+}
+.emblem.large .icon {
+  width: 50px;
+  height: 50px;
+  stroke-width: 1.6;
+}
 
 .button {
   display: inline-flex;
@@ -170,13 +246,31 @@ ul { padding-left: 20px; color: var(--on-surface-variant); }
   cursor: pointer;
 }
 
-.button.wide { width: 100%; min-height: 52px; margin-top: 4px; }
-.button.tonal { background: var(--tone-container, var(--primary-container)); color: var(--tone, var(--primary)); }
-.button:hover { opacity: 0.9; }
-.button:active { opacity: 0.75; }
+.button.wide {
+  width: 100%;
+  min-height: 52px;
+  margin-top: 4px;
+}
+.button.tonal {
+  background: var(--tone-container, var(--primary-container));
+  color: var(--tone, var(--primary));
+}
+.button:hover {
+  opacity: 0.9;
+}
+.button:active {
+  opacity: 0.75;
+}
 
 /* Inline blocks, unlike grid items, are copied without line breaks between them. */
-.code { width: 100%; margin: 8px 0; font-size: 1.625rem; font-weight: 600; white-space: nowrap; user-select: all; }
+.code {
+  width: 100%;
+  margin: 8px 0;
+  font-size: 1.625rem;
+  font-weight: 600;
+  white-space: nowrap;
+  user-select: all;
+}
 
 .code span {
   display: inline-block;
@@ -186,10 +280,22 @@ ul { padding-left: 20px; color: var(--on-surface-variant); }
   background: var(--surface-variant);
 }
 
-.code span + span { margin-left: 6px; }
+.code span + span {
+  margin-left: 6px;
+}
 
-.steps { display: grid; gap: 12px; padding: 0; list-style: none; }
-.steps li { position: relative; min-height: 30px; padding: 4px 0 0 42px; counter-increment: step; }
+.steps {
+  display: grid;
+  gap: 12px;
+  padding: 0;
+  list-style: none;
+}
+.steps li {
+  position: relative;
+  min-height: 30px;
+  padding: 4px 0 0 42px;
+  counter-increment: step;
+}
 
 .steps li::before {
   content: counter(step);
