@@ -33,6 +33,7 @@ type routine struct {
 	// dayIndexes are the member's days, from 0 for Monday. A week with n workouts uses the first n.
 	dayIndexes []int
 	// weeklyCounts ends with the current week, of which only the past days happen.
+	// A week with none is marked as away.
 	weeklyCounts [pastWeekCount + 1]int
 }
 

@@ -50,8 +50,10 @@ func Run(ctx context.Context, target Target, now time.Time) error {
 	}
 	s.scheduleAccounts()
 	dawnPatrol := s.scheduleLeague(dawnPatrolPlan)
-	s.scheduleLeague(officeLiftersPlan)
+	officeLifters := s.scheduleLeague(officeLiftersPlan)
 	s.scheduleLastHour(dawnPatrol)
+	s.scheduleChat(dawnPatrol, dawnPatrolChat)
+	s.scheduleChat(officeLifters, officeLiftersChat)
 
 	slices.SortStableFunc(s.steps, func(a, b step) int { return a.instant.Compare(b.instant) })
 	for _, next := range s.steps {

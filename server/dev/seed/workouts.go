@@ -48,6 +48,10 @@ func (s *seeder) scheduleLeague(plan leaguePlan) *api.League {
 			send[api.League](s, joiner.member, http.MethodPost, "/leagues/join", map[string]any{"code": league.InviteCode})
 		}
 	})
+	// The first invite has expired by now.
+	s.schedule(s.now.Add(-routineCutoff), func() {
+		send[api.League](s, plan.routines[0].member, http.MethodPost, "/leagues/"+league.ID.String()+"/invite", nil)
+	})
 	for routineIndex := range plan.routines {
 		s.scheduleRoutine(league, plan, routineIndex)
 	}
@@ -58,13 +62,19 @@ func (s *seeder) scheduleRoutine(league *api.League, plan leaguePlan, routineInd
 	current := plan.routines[routineIndex]
 	sessionIndex := routineIndex
 	for weekIndex, count := range current.weeklyCounts {
+		bounds := s.firstWeek.AddWeeks(weekIndex)
+		if count == 0 {
+			s.schedule(bounds.StartsAt.Add(time.Hour), func() {
+				send[any](s, current.member, http.MethodPut, "/leagues/"+league.ID.String()+"/away-weeks/"+bounds.Key, nil)
+			})
+		}
 		checkInterval := olderCheckInterval
 		if weekIndex >= pastWeekCount-1 {
 			checkInterval = recentCheckInterval
 		}
 		for _, dayIndex := range current.dayIndexes[:count] {
 			sessionIndex++
-			dayStart := s.firstWeek.AddWeeks(weekIndex).StartsAt.In(s.now.Location()).AddDate(0, 0, dayIndex)
+			dayStart := bounds.StartsAt.In(s.now.Location()).AddDate(0, 0, dayIndex)
 			delay := time.Duration(sessionIndex*17%50) * time.Minute
 			planned := workout{routine: current, league: league, startedAt: dayStart.Add(plan.timeOfDay + delay)}
 			if sessionIndex%checkInterval == 0 {
