@@ -12,7 +12,7 @@ import (
 const (
 	portraitWidth  = 300
 	portraitHeight = 400
-	portraitScale  = 2
+	portraitScale  = 1.6
 )
 
 var (
@@ -20,7 +20,7 @@ var (
 	shirtColors = []string{"#10151F", "#0A66D6", "#C2185B", "#14733F"}
 )
 
-// DrawSamplePhoto returns a JPEG of 600 x 800 pixels.
+// DrawSamplePhoto returns a JPEG of 480 x 640 pixels.
 func DrawSamplePhoto() []byte {
 	return drawPortrait(jonas, 1)
 }

@@ -14,7 +14,7 @@ const (
 	routineCutoff = 2 * time.Hour
 	// One session in this many gets a selfie check. Images are the slow part of the seed.
 	recentCheckInterval = 3
-	olderCheckInterval  = 11
+	olderCheckInterval  = 17
 )
 
 // workout is one session. A nil requester leaves it unchallenged, and an empty
