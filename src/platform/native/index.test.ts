@@ -16,6 +16,7 @@ jest.mock('./fileStore', () => ({}));
 jest.mock('./haptics', () => ({}));
 jest.mock('./imagePicker', () => ({}));
 jest.mock('./images', () => ({}));
+jest.mock('./push', () => ({createPushService: jest.fn()}));
 jest.mock('./tokenStorage', () => ({}));
 
 afterEach(() => jest.restoreAllMocks());

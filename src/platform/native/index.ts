@@ -11,10 +11,12 @@ import {playHaptic} from './haptics';
 import {imagePicker} from './imagePicker';
 import {imageService} from './images';
 import {linkService} from './links';
+import {createPushService} from './push';
 import {openSocket} from './socket';
 import {tokenStorage} from './tokenStorage';
 
-export function createNativeServices(): Omit<PlatformServices, 'push'> {
+/** Call once, at the top level of the entry point: it registers background handlers. */
+export function createNativeServices(): PlatformServices {
   return {
     apiUrl: getApiUrl(),
     appVersion: getVersion(),
@@ -26,6 +28,7 @@ export function createNativeServices(): Omit<PlatformServices, 'push'> {
     imagePicker,
     images: imageService,
     files: fileStore,
+    push: createPushService(),
     links: linkService,
     authorize,
     openSocket,
