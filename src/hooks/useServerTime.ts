@@ -1,0 +1,16 @@
+import {useEffect, useReducer} from 'react';
+import {useAppSelector} from '../core/hooks';
+
+/** The server's current time. Re-renders the caller every `interval` milliseconds. */
+export const useServerTime = (interval: number) => {
+  // Rounding keeps small corrections of the offset from causing a render.
+  const offsetSeconds = useAppSelector(state =>
+    Math.round(state.connection.clockOffset / 1000),
+  );
+  const [, rerender] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    const timer = setInterval(rerender, interval);
+    return () => clearInterval(timer);
+  }, [interval]);
+  return Date.now() + offsetSeconds * 1000;
+};

@@ -1,0 +1,3 @@
+import type {StartListening} from '../../core/types';
+
+export const addChatListeners = (_startListening: StartListening) => {};

@@ -1,0 +1,3 @@
+import type {KeyValueStorage} from '../../platform';
+
+export const createChatReducers = (_storage: KeyValueStorage) => ({});

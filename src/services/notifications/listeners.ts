@@ -1,0 +1,3 @@
+import type {StartListening} from '../../core/types';
+
+export const addNotificationListeners = (_startListening: StartListening) => {};

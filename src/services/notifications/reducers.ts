@@ -1,0 +1,3 @@
+import type {KeyValueStorage} from '../../platform';
+
+export const createNotificationReducers = (_storage: KeyValueStorage) => ({});

@@ -1,0 +1,63 @@
+import {isAnyOf} from '@reduxjs/toolkit';
+import {millisecondsInDay} from 'date-fns/constants';
+import {jwtDecode} from 'jwt-decode';
+import {
+  accountDataErased,
+  appResumed,
+  sessionEnded,
+  sessionStarted,
+} from '../../core/actions';
+import type {StartListening} from '../../core/types';
+import {api} from '../api';
+import {selectServerTime} from '../sync/connectionSlice';
+import {tokenRenewed} from './sessionSlice';
+
+const RENEWAL_LEAD_TIME = 60 * millisecondsInDay;
+
+export const addSessionListeners = (startListening: StartListening) => {
+  startListening({
+    matcher: isAnyOf(sessionStarted, appResumed),
+    effect: async (_action, {dispatch, getState, extra}) => {
+      const {accessToken} = getState().session;
+      if (!accessToken) {
+        return;
+      }
+      const expiresAt = (jwtDecode(accessToken).exp ?? 0) * 1000;
+      if (expiresAt - selectServerTime(getState()) > RENEWAL_LEAD_TIME) {
+        return;
+      }
+      const {data} = await dispatch(
+        api.endpoints.renewToken.initiate(undefined, {track: false}),
+      );
+      if (data && getState().session.accessToken === accessToken) {
+        dispatch(tokenRenewed(data.accessToken));
+        await extra.services.tokenStorage.save(data.accessToken);
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: sessionEnded,
+    effect: async (
+      _action,
+      {dispatch, getOriginalState, extra: {services}},
+    ) => {
+      const hadToken = getOriginalState().session.status === 'signedIn';
+      dispatch(api.util.resetApiState());
+      if (hadToken) {
+        await Promise.all([
+          services.tokenStorage.clear(),
+          services.images.clearCache(),
+        ]);
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: accountDataErased,
+    effect: async (_action, {dispatch, extra}) => {
+      dispatch(api.util.resetApiState());
+      await extra.services.files.removeAll();
+    },
+  });
+};

@@ -1,0 +1,67 @@
+import {jwtDecode} from 'jwt-decode';
+import {
+  accountDataErased,
+  sessionEnded,
+  sessionStarted,
+} from '../../core/actions';
+import type {AppThunk} from '../../core/types';
+import {api, type Provider} from '../api';
+import {nameSuggested} from './sessionSlice';
+
+export const restoreSession =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {services}) => {
+    // An unreadable keychain means signing in again.
+    const accessToken = await services.tokenStorage.load().catch(() => null);
+    const userId = accessToken && jwtDecode(accessToken).sub;
+    dispatch(
+      accessToken && userId
+        ? startSession(userId, accessToken)
+        : sessionEnded(),
+    );
+  };
+
+const startSession =
+  (userId: string, accessToken: string): AppThunk =>
+  (dispatch, getState) => {
+    const previousUserId = getState().session.userId;
+    if (previousUserId !== null && previousUserId !== userId) {
+      dispatch(accountDataErased());
+    }
+    dispatch(sessionStarted({userId, accessToken}));
+  };
+
+/** Runs the provider's sign-in. Does nothing more if the user cancels it. */
+export const signIn =
+  (provider: Provider): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {services}) => {
+    const providerCredentials = await services.authorize(provider);
+    if (!providerCredentials) {
+      return;
+    }
+    const {suggestedName = '', ...proof} = providerCredentials;
+    const signInInput = {providerId: provider.id, ...proof};
+    const {accessToken, user} = await dispatch(
+      api.endpoints.signIn.initiate({signInInput}, {track: false}),
+    ).unwrap();
+    await services.tokenStorage.save(accessToken);
+    dispatch(startSession(user.id, accessToken));
+    dispatch(nameSuggested(suggestedName));
+    dispatch(
+      api.util.upsertQueryEntries([
+        {endpointName: 'getMe', arg: undefined, value: user},
+      ]),
+    );
+  };
+
+/** Ends the session on this device and erases everything stored for it. */
+export const eraseSession = (): AppThunk => dispatch => {
+  dispatch(sessionEnded());
+  dispatch(accountDataErased());
+};
+
+/** Signs out on this device even when the server cannot be told. */
+export const signOut = (): AppThunk<Promise<void>> => async dispatch => {
+  await dispatch(api.endpoints.signOut.initiate(undefined, {track: false}));
+  dispatch(eraseSession());
+};
