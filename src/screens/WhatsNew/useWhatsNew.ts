@@ -1,0 +1,2 @@
+/** Opens the introduction once after an update. */
+export const useWhatsNew = () => {};
