@@ -52,6 +52,13 @@ type Socket struct {
 	t testing.TB
 }
 
+// NewSocket wraps a connection from DialSocket and closes it after the test.
+func NewSocket(t testing.TB, connection *websocket.Conn) *Socket {
+	socket := &Socket{Connection: connection, t: t}
+	t.Cleanup(socket.Close)
+	return socket
+}
+
 // UseInstance returns a client with the same token that calls instance.
 func (c *Client) UseInstance(instance *Server) *Client {
 	return &Client{ID: c.ID, Token: c.Token, Server: instance}
@@ -70,14 +77,13 @@ func (c *Client) DialSocket() (*websocket.Conn, Response) {
 	return connection, Response{Status: response.StatusCode, Header: response.Header, Body: body, t: t}
 }
 
-// OpenSocket opens a socket that closes after the test, and reads its first heartbeat.
+// OpenSocket opens a socket and reads its first heartbeat.
 func (c *Client) OpenSocket() *Socket {
 	t := c.Server.t
 	t.Helper()
 	connection, response := c.DialSocket()
 	require.NotNil(t, connection, "status %d: %s", response.Status, response.Body)
-	socket := &Socket{Connection: connection, t: t}
-	t.Cleanup(socket.Close)
+	socket := NewSocket(t, connection)
 	socket.Heartbeat = socket.ReadFrame()
 	require.Equal(t, "heartbeat", socket.Heartbeat.Type)
 	return socket
