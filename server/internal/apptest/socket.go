@@ -131,7 +131,8 @@ func (s *Socket) WaitForFrame(frameType string) Frame {
 }
 
 // DrainFrames returns all that this socket's instance has queued so far, except
-// heartbeats. The refusal of a malformed frame marks the end of the queue.
+// heartbeats and notifications, which background work sends at any time. The
+// refusal of a malformed frame marks the end of the queue.
 func (s *Socket) DrainFrames() []Frame {
 	s.t.Helper()
 	s.WriteFrame([]byte("{}"))
@@ -141,7 +142,7 @@ func (s *Socket) DrainFrames() []Frame {
 		if frame.Type == "message.refused" && frame.ClientID == nil {
 			return frames
 		}
-		if frame.Type != "heartbeat" {
+		if frame.Type != "heartbeat" && frame.Type != "notification" {
 			frames = append(frames, frame)
 		}
 	}

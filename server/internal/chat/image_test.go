@@ -117,7 +117,7 @@ func TestAttachedImageDoesNotExpire(t *testing.T) {
 func TestMessageOutlivesTheImageOfADeletedAccount(t *testing.T) {
 	t.Parallel()
 	league := apptest.NewServer(t).CreateLeague()
-	expected := league.Member.SendImage(league)
+	expected := league.Member.CreateMessage(league, api.MessageInput{Text: "view", ImageID: new(league.Member.UploadChatImage(league).ID)})
 	expected.Image, expected.ImageID = nil, nil
 
 	league.Member.DeleteAccount()

@@ -69,7 +69,7 @@ func TestUserLockDoesNotBlockTheForeignKeyCheckOfASend(t *testing.T) {
 	require.NoError(t, newLog(league).Write(t.Context(), func(tx *event.Transaction) error {
 		_, err := tx.LockUser(league.Member.ID)
 		socket.WriteMessage(league, apptest.NewMessageInput("while locked"))
-		assert.Equal(t, "message.new", socket.ReadFrame().Type)
+		assert.Equal(t, "while locked", socket.WaitForFrame("message.new").Message.Text)
 		return err
 	}))
 }

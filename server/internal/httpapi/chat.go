@@ -3,6 +3,8 @@ package httpapi
 import (
 	"context"
 
+	"github.com/google/uuid"
+
 	"sweatproof/server/api"
 	"sweatproof/server/internal/chat"
 	"sweatproof/server/internal/realtime"
@@ -59,7 +61,7 @@ func (h ChatHandlers) MarkRead(ctx context.Context, request api.MarkReadRequestO
 	if err != nil {
 		return nil, err
 	}
-	h.Hub.SendToUser(userID, api.ReadFrame{Type: api.ReadFrameTypeReadUpdated, ReadState: state})
+	h.Hub.SendToUsers([]uuid.UUID{userID}, api.ReadFrame{Type: api.ReadFrameTypeReadUpdated, ReadState: state})
 	return api.MarkRead200JSONResponse(state), nil
 }
 

@@ -21,10 +21,10 @@ type delivery struct {
 	Frame                 json.RawMessage `json:"frame,omitempty"`
 }
 
-// SendToUser sends frame, a variant of api.ServerFrame, to the user's sockets on
+// SendToUsers sends frame, a variant of api.ServerFrame, to the users' sockets on
 // every instance. It does not wait on the network.
-func (h *Hub) SendToUser(userID uuid.UUID, frame any) {
-	h.deliver([]delivery{{UserIDs: []uuid.UUID{userID}, Frame: encodeFrame(frame)}})
+func (h *Hub) SendToUsers(userIDs []uuid.UUID, frame any) {
+	h.deliver([]delivery{{UserIDs: userIDs, Frame: encodeFrame(frame)}})
 }
 
 // DeliverCommit is the event.Listener that tells sockets of a commit.

@@ -143,8 +143,8 @@ func TestMalformedFrameIsRefusedAndTheSocketStaysOpen(t *testing.T) {
 	socket.WriteFrame([]byte("not JSON"))
 	socket.WriteMessage(league, apptest.NewMessageInput("hi"))
 
-	assert.Equal(t, api.ErrorCodeInvalidRequest, socket.ReadFrame().Error.Code)
-	assert.Equal(t, "message.new", socket.ReadFrame().Type)
+	assert.Equal(t, api.ErrorCodeInvalidRequest, socket.WaitForFrame("message.refused").Error.Code)
+	assert.Equal(t, "hi", socket.WaitForFrame("message.new").Message.Text)
 }
 
 func TestRefusalNamesTheClientIDAndTheCause(t *testing.T) {
@@ -181,7 +181,7 @@ func TestFramesAndRequestsShareTheWriteLimit(t *testing.T) {
 	socket := league.Owner.OpenSocket()
 	for range 99 {
 		socket.WriteFrame([]byte("malformed"))
-		require.Equal(t, api.ErrorCodeInvalidRequest, socket.ReadFrame().Error.Code)
+		require.Equal(t, api.ErrorCodeInvalidRequest, socket.WaitForFrame("message.refused").Error.Code)
 	}
 	league.Owner.SendMessage(league, "write 100")
 
