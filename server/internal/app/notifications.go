@@ -20,12 +20,7 @@ func (a *App) wireNotifications(ctx context.Context) error {
 		}
 		a.PushSender = sender
 	}
-	sendFrame := func(userIDs []uuid.UUID, frame any) {
-		for _, userID := range userIDs {
-			a.hub.SendToUser(userID, frame)
-		}
-	}
-	notifications := notification.NewService(a.DB, a.Clock, a.Logger, sendFrame, a.PushSender)
+	notifications := notification.NewService(a.DB, a.Clock, a.Logger, a.hub.SendToUsers, a.PushSender)
 	a.handlers.NotificationHandlers = httpapi.NotificationHandlers{Notifications: notifications}
 
 	scheduler := &notification.Scheduler{
