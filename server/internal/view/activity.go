@@ -6,6 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"sweatproof/server/api"
 	"sweatproof/server/internal/access"
@@ -24,8 +26,7 @@ type ActivityFilter struct {
 	SelfiesOnly bool
 }
 
-// ListActivity returns a page of one week's events, newest first. A page holds
-// fewer items than page.Limit when the viewer may not see some of its events.
+// ListActivity returns a page of one week's events, newest first.
 func (r *Reader) ListActivity(ctx context.Context, leagueID, viewerID uuid.UUID, filter ActivityFilter, page Page) (api.ActivityPage, error) {
 	before, err := cursor.Decode[int64](page.Cursor)
 	if err != nil {
@@ -40,7 +41,7 @@ func (r *Reader) ListActivity(ctx context.Context, leagueID, viewerID uuid.UUID,
 		if err != nil {
 			return api.ActivityPage{}, err
 		}
-		query := s.db.Where(isActivity).
+		query := s.db.Where(isActivity).Where(isActivityVisible(viewerID)).
 			Where("league_id = ? AND created_at >= ? AND created_at < ?", leagueID, bounds.StartsAt, bounds.EndsAt)
 		if filter.SelfiesOnly {
 			query = query.Where("type = ?", model.EventSelfieApproved)
@@ -63,9 +64,17 @@ func (r *Reader) ListActivity(ctx context.Context, leagueID, viewerID uuid.UUID,
 	})
 }
 
+// isActivityVisible filters in SQL, so that hidden events never shorten a page.
+func isActivityVisible(viewerID uuid.UUID) clause.Expr {
+	return gorm.Expr(`CASE type
+		WHEN 'selfie.approved' THEN (SELECT ? FROM selfies WHERE selfies.id = ref_id)
+		WHEN 'request.created' THEN actor_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = ?)
+		ELSE true END`, access.IsSelfieVisible("selfies", viewerID), viewerID)
+}
+
 func (s *snapshot) renderActivity(league access.League, events []model.LeagueEvent) ([]api.ActivityItem, error) {
 	sessionsByRef, selfiesByID, err := s.loadActivitySubjects(events)
-	return lo.FilterMap(events, func(event model.LeagueEvent, _ int) (api.ActivityItem, bool) {
+	return lo.Map(events, func(event model.LeagueEvent, _ int) api.ActivityItem {
 		item := api.ActivityItem{
 			ID:        fmt.Sprintf("%s:%d", league.ID, event.Sequence),
 			LeagueID:  league.ID,
@@ -76,14 +85,11 @@ func (s *snapshot) renderActivity(league access.League, events []model.LeagueEve
 			Session:   sessionsByRef[event.RefID],
 		}
 		if event.Type == model.EventSelfieApproved {
-			selfie, isVisible := selfiesByID[event.RefID]
-			if !isVisible {
-				return item, false
-			}
+			selfie := selfiesByID[event.RefID]
 			item.Selfie, item.ActorID = &selfie, selfie.UserID
 		}
 		item.Actor = RenderPerson(league, item.ActorID)
-		return item, event.Type != model.EventRequestCreated || !league.HasBlocked(s.viewerID, item.ActorID)
+		return item
 	}), err
 }
 
