@@ -71,7 +71,7 @@ func TestActivityOmitsABlockedUsersRequest(t *testing.T) {
 	league := createLeague(t, 3)
 	createRequest(league)
 
-	blockUser(league.Member, league.Owner)
+	league.Member.Block(league.Owner)
 
 	assert.Equal(t, []api.ActivityType{"session.started"}, listTypes(getActivity(league.Member, league, "limit=1")))
 }

@@ -101,7 +101,7 @@ func TestBlockedUsersCommentsLeaveTheListAndTheCount(t *testing.T) {
 	selfie := league.CreateSelfie()
 	league.Owner.CreateComment(selfie, "Strong")
 
-	blockUser(league.Member, league.Owner)
+	league.Member.Block(league.Owner)
 
 	assert.Empty(t, listComments(league.Member, selfie, "").Comments)
 	assert.Zero(t, getSelfie(league.Member, selfie).CommentCount)

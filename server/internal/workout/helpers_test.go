@@ -96,14 +96,6 @@ func markAway(client *apptest.Client, league apptest.League, weekKey string) app
 	return client.Put(league.FormatPath("/away-weeks/"+weekKey), nil)
 }
 
-func leaveLeague(client *apptest.Client, league apptest.League) {
-	client.Post(league.FormatPath("/leave"), nil).RequireSuccess()
-}
-
-func blockUser(blocker, blocked *apptest.Client) {
-	blocker.Put("/me/blocks/"+blocked.ID.String(), nil).RequireSuccess()
-}
-
 func findStanding(standings []api.Standing, member *apptest.Client) api.Standing {
 	return lo.Must(lo.Find(standings, func(standing api.Standing) bool { return standing.Member.ID == member.ID }))
 }

@@ -50,7 +50,7 @@ func TestStandingsListAMemberFromTheWeekOfJoining(t *testing.T) {
 func TestReturningMemberReappearsInPastStandings(t *testing.T) {
 	league := createLeague(t, 3)
 	completeWeeks(league, 2)
-	leaveLeague(league.Member, league)
+	league.Member.Leave(league)
 	require.Equal(t, []string{"Maya"}, listNames(getWeek(league.Owner, league, "2027-W01")))
 
 	league.Member.Join(league)

@@ -60,7 +60,7 @@ func TestMemberCannotRequestTheirOwnSelfie(t *testing.T) {
 
 func TestNeitherHalfOfABlockedPairCanRequest(t *testing.T) {
 	league := createLeague(t, 3)
-	blockUser(league.Member, league.Owner)
+	league.Member.Block(league.Owner)
 
 	postRequest(league.Owner, league.Member.StartSession(league)).RequireError(http.StatusForbidden, api.ErrorCodeRequestNotAllowed)
 	postRequest(league.Member, league.Owner.StartSession(league)).RequireError(http.StatusForbidden, api.ErrorCodeRequestNotAllowed)
@@ -71,7 +71,7 @@ func TestBlockingTheRequesterKeepsTheDeadlineWithoutTheName(t *testing.T) {
 	expected := createRequest(league)
 	expected.Requester, expected.RequesterID = nil, nil
 
-	blockUser(league.Member, league.Owner)
+	league.Member.Block(league.Owner)
 
 	assert.Equal(t, expected, *league.Member.GetDashboard(league).ActiveSession.Request)
 }

@@ -80,7 +80,7 @@ func TestUploadIsRefusedAfterLeavingAndRejoining(t *testing.T) {
 			league := createLeague(t, 3)
 			request := createRequest(league)
 			league.Server.Clock.Advance(delay)
-			leaveLeague(league.Member, league)
+			league.Member.Leave(league)
 			league.Member.Join(league)
 
 			uploadSelfie(league, request, request.CreatedAt).RequireError(http.StatusConflict, api.ErrorCodeUploadTooLate)
@@ -139,9 +139,9 @@ func TestLaterRequesterCannotReview(t *testing.T) {
 func TestAnotherMemberReviewsWhenTheRequesterIsIneligible(t *testing.T) {
 	t.Parallel()
 	for name, disqualifyRequester := range map[string]func(*testing.T, apptest.League){
-		"left":               func(_ *testing.T, league apptest.League) { leaveLeague(league.Owner, league) },
-		"blocked the author": func(_ *testing.T, league apptest.League) { blockUser(league.Owner, league.Member) },
-		"blocked by author":  func(_ *testing.T, league apptest.League) { blockUser(league.Member, league.Owner) },
+		"left":               func(_ *testing.T, league apptest.League) { league.Owner.Leave(league) },
+		"blocked the author": func(_ *testing.T, league apptest.League) { league.Owner.Block(league.Member) },
+		"blocked by author":  func(_ *testing.T, league apptest.League) { league.Member.Block(league.Owner) },
 		"suspended": func(t *testing.T, league apptest.League) {
 			require.NoError(t, league.Server.DB.Model(&model.User{ID: league.Owner.ID}).Update("suspended", true).Error)
 		},
@@ -161,7 +161,7 @@ func TestAnotherMemberReviewsWhenTheRequesterIsIneligible(t *testing.T) {
 func TestAuthorCannotReviewAfterTheRequesterLeft(t *testing.T) {
 	league := createLeague(t, 3)
 	selfie := league.CreateSelfie()
-	leaveLeague(league.Owner, league)
+	league.Owner.Leave(league)
 
 	league.Member.ReviewSelfie(selfie, api.ReviewInputDecisionApprove).RequireError(http.StatusForbidden, api.ErrorCodeReviewNotAllowed)
 }
@@ -169,7 +169,7 @@ func TestAuthorCannotReviewAfterTheRequesterLeft(t *testing.T) {
 func TestRequesterWhomTheAuthorBlockedCannotReview(t *testing.T) {
 	league := createLeague(t, 3)
 	selfie := league.CreateSelfie()
-	blockUser(league.Member, league.Owner)
+	league.Member.Block(league.Owner)
 
 	rejectSelfie(league.Owner, selfie, "").RequireError(http.StatusForbidden, api.ErrorCodeReviewNotAllowed)
 }

@@ -133,7 +133,7 @@ func TestLeavingTurnsAnOpenSessionIntoAMissedOne(t *testing.T) {
 	league := createLeague(t, 3)
 	session := league.Member.StartSession(league)
 
-	leaveLeague(league.Member, league)
+	league.Member.Leave(league)
 	league.Member.Join(league)
 	league.Server.SetTime(session.RequestWindowEndsAt)
 
@@ -144,7 +144,7 @@ func TestRemovalTurnsARequestedSessionIntoAMissedOne(t *testing.T) {
 	league := createLeague(t, 3)
 	request := createRequest(league)
 
-	league.Owner.Delete(league.FormatPath("/members/" + league.Member.ID.String())).RequireSuccess()
+	league.RemoveMember(league.Member)
 
 	assert.Equal(t, api.SessionStateMissed, getSession(league.Owner, request).State)
 }
@@ -153,7 +153,7 @@ func TestLeavingKeepsAWorkoutWhoseWindowHasEnded(t *testing.T) {
 	league := createLeague(t, 3)
 	league.Member.CompleteWorkouts(league, 1)
 
-	leaveLeague(league.Member, league)
+	league.Member.Leave(league)
 	league.Member.Join(league)
 
 	assert.Equal(t, 1, league.Member.GetDashboard(league).Progress.Count)

@@ -94,7 +94,7 @@ func TestStatisticsStartAtTheFirstJoin(t *testing.T) {
 	league.Server.Clock.Advance(oneWeek)
 	league.Member = league.AddMember("Priya")
 	league.Server.Clock.Advance(oneWeek)
-	leaveLeague(league.Member, league)
+	league.Member.Leave(league)
 	league.Member.Join(league)
 
 	statistics := apptest.Decode[api.Statistics](league.Owner.Get(formatMemberPath(league, "/statistics")))
@@ -114,7 +114,7 @@ func TestAnotherUsersProfileRequiresALeague(t *testing.T) {
 func TestFormerMembersProfileIsNotFound(t *testing.T) {
 	league := createLeague(t, 3)
 
-	leaveLeague(league.Member, league)
+	league.Member.Leave(league)
 
 	for _, suffix := range []string{"/statistics", "/selfies"} {
 		league.Owner.Get(formatMemberPath(league, suffix)).RequireNotFound()
@@ -146,7 +146,7 @@ func TestOwnProfileOmitsALeagueThatTheUserLeft(t *testing.T) {
 	league := createLeague(t, 3)
 	createApprovedSelfie(league)
 
-	leaveLeague(league.Member, league)
+	league.Member.Leave(league)
 
 	assert.Zero(t, getStatistics(league.Member).CountedWorkouts)
 	assert.Empty(t, listUserSelfies(league.Member, formatUserPath(league.Member, "/selfies")).Selfies)

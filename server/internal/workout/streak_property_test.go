@@ -137,7 +137,7 @@ func (s *simulation) toggleAway() {
 
 func (s *simulation) leaveLeague() {
 	if s.isMember {
-		leaveLeague(s.league.Member, s.league)
+		s.league.Member.Leave(s.league)
 		s.isMember = false
 	}
 }

@@ -141,7 +141,7 @@ func TestRejoiningInTheNextWeekKeepsTheStreak(t *testing.T) {
 	league := createLeague(t, 1)
 	completeWeeks(league, 1)
 	league.Member.CompleteWorkouts(league, 1)
-	leaveLeague(league.Member, league)
+	league.Member.Leave(league)
 	league.Server.Clock.Advance(oneWeek + 4*oneDay)
 
 	league.Member.Join(league)
@@ -153,7 +153,7 @@ func TestRejoiningInTheNextWeekKeepsTheStreak(t *testing.T) {
 func TestFullWeekOutsideTheLeagueEndsTheStreakAndKeepsTheHistory(t *testing.T) {
 	league := createLeague(t, 1)
 	completeWeeks(league, 1, 1)
-	leaveLeague(league.Member, league)
+	league.Member.Leave(league)
 	league.Server.Clock.Advance(3 * oneWeek)
 	league.Owner.CompleteWorkouts(league, 1)
 

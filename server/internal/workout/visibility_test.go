@@ -22,18 +22,14 @@ func listHistoryPaths(league apptest.League) []string {
 	}
 }
 
-func reportSelfie(client *apptest.Client, selfie api.Selfie) {
-	client.Post("/reports", api.ReportInput{
-		LeagueID: selfie.Session.LeagueID, TargetType: api.ReportTargetTypeSelfie, TargetID: selfie.ID, Reason: api.ReportReasonOther,
-	}).RequireSuccess()
-}
-
 func TestHiddenSelfieStaysOutOfEveryHistoryView(t *testing.T) {
 	t.Parallel()
 	for name, hideSelfie := range map[string]func(*testing.T, apptest.League, api.Selfie){
-		"author blocked":  func(_ *testing.T, league apptest.League, _ api.Selfie) { blockUser(league.Owner, league.Member) },
-		"reported":        func(_ *testing.T, league apptest.League, selfie api.Selfie) { reportSelfie(league.Owner, selfie) },
-		"account deleted": func(_ *testing.T, league apptest.League, _ api.Selfie) { league.Member.Delete("/me").RequireSuccess() },
+		"author blocked": func(_ *testing.T, league apptest.League, _ api.Selfie) { league.Owner.Block(league.Member) },
+		"reported": func(_ *testing.T, league apptest.League, selfie api.Selfie) {
+			league.Owner.Report(league, api.ReportTargetTypeSelfie, selfie.ID)
+		},
+		"account deleted": func(_ *testing.T, league apptest.League, _ api.Selfie) { league.Member.DeleteAccount() },
 		"moderated": func(t *testing.T, league apptest.League, selfie api.Selfie) {
 			require.NoError(t, league.Server.DB.Model(&model.Selfie{ID: selfie.ID}).Update("hidden", true).Error)
 		},
@@ -63,7 +59,7 @@ func TestReportedSelfieStaysVisibleToOtherMembers(t *testing.T) {
 	selfie := createApprovedSelfie(league)
 	league.Server.SetTime(firstWeekEnd)
 
-	reportSelfie(league.Owner, selfie)
+	league.Owner.Report(league, api.ReportTargetTypeSelfie, selfie.ID)
 
 	assert.Equal(t, []uuid.UUID{selfie.ID}, listSelfieIDs(league.Member.GetDashboard(league).Recap.Selfies))
 }
@@ -71,7 +67,7 @@ func TestReportedSelfieStaysVisibleToOtherMembers(t *testing.T) {
 func TestHiddenSelfiesDoNotShortenAnActivityPage(t *testing.T) {
 	league := createLeague(t, 3)
 	visible := createApprovedSelfie(league)
-	reportSelfie(league.Owner, createApprovedSelfie(league))
+	league.Owner.Report(league, api.ReportTargetTypeSelfie, createApprovedSelfie(league).ID)
 
 	page := getActivity(league.Owner, league, "selfiesOnly=true&limit=1")
 
@@ -84,7 +80,7 @@ func TestPastDayStripOmitsABlockedRequester(t *testing.T) {
 	createApprovedSelfie(league)
 	league.Server.SetTime(firstWeekEnd)
 
-	blockUser(league.Member, league.Owner)
+	league.Member.Block(league.Owner)
 
 	assert.Nil(t, getWeek(league.Member, league, "2027-W01").Days[0].Sessions[0].Request.Requester)
 }
@@ -92,8 +88,8 @@ func TestPastDayStripOmitsABlockedRequester(t *testing.T) {
 func TestHistoryViewsDoNotNameAUserWhoIsGone(t *testing.T) {
 	t.Parallel()
 	for name, removeMember := range map[string]func(apptest.League){
-		"left":    func(league apptest.League) { leaveLeague(league.Member, league) },
-		"deleted": func(league apptest.League) { league.Member.Delete("/me").RequireSuccess() },
+		"left":    func(league apptest.League) { league.Member.Leave(league) },
+		"deleted": func(league apptest.League) { league.Member.DeleteAccount() },
 	} {
 		t.Run(name, func(t *testing.T) {
 			league := createLeague(t, 1)

@@ -1,5 +1,5 @@
--- Fills the database's one league, which has UTC Monday weeks, with @weekCount weeks
--- from @firstDay: four workouts per member and week, one with an approved selfie
+-- Fills the database's one league, which has UTC Monday weeks, with weekCount weeks
+-- from firstDay: four workouts per member and week, one with an approved selfie
 -- and a comment, and a goal that is set anew every fourth week.
 WITH workouts AS MATERIALIZED (
     SELECT league_id, user_id, day_index = 0 AS has_selfie, started_at, to_char(started_at AT TIME ZONE 'UTC', 'IYYY-"W"IW') AS week_key,
