@@ -70,6 +70,25 @@ func TestUploadRevivesAMissedSessionUntil2MinutesAfterTheDeadline(t *testing.T) 
 		})
 }
 
+func TestTimeSpentProcessingAnUploadDoesNotMakeItLate(t *testing.T) {
+	league := createLeague(t, 3)
+	request := createRequest(league)
+	db := league.Server.DB
+	lockHolder := db.Begin()
+	defer lockHolder.Rollback()
+	require.NoError(t, lockHolder.Exec("SELECT FROM users WHERE id = ? FOR NO KEY UPDATE", league.Member.ID).Error)
+	responses := make(chan apptest.Response, 1)
+	go func() { responses <- uploadSelfie(league, request, request.CreatedAt) }()
+	require.Eventually(t, func() bool {
+		return db.Exec("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'").RowsAffected > 0
+	}, pollTimeout, pollInterval)
+
+	league.Server.Clock.Advance(time.Hour)
+	require.NoError(t, lockHolder.Commit().Error)
+
+	assert.Equal(t, api.SessionStateSubmitted, apptest.Decode[api.Selfie](<-responses).Session.State)
+}
+
 func TestCaptureMayPrecedeTheRequestBy5Seconds(t *testing.T) {
 	runAroundInstant(t, http.StatusBadRequest, http.StatusCreated, http.StatusCreated,
 		func(_ *testing.T, league apptest.League, offset time.Duration) int {

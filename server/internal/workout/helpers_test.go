@@ -17,6 +17,9 @@ import (
 const (
 	oneDay  = 24 * time.Hour
 	oneWeek = 7 * oneDay
+
+	pollTimeout  = 20 * time.Second
+	pollInterval = 20 * time.Millisecond
 )
 
 // firstWeekEnd is the end of 2027-W01, in which every test starts.

@@ -17,11 +17,6 @@ import (
 	"sweatproof/server/internal/model"
 )
 
-const (
-	taskTimeout  = 20 * time.Second
-	pollInterval = 20 * time.Millisecond
-)
-
 // startInstanceWithoutScan serves the same data with its own clock and task
 // queue, so that only a task can apply a transition that no request has read.
 func startInstanceWithoutScan(t *testing.T, server *apptest.Server) (*apptest.Server, *asynq.Inspector) {
@@ -60,7 +55,7 @@ func TestTaskAppliesADeadlineWithoutAScanOrARead(t *testing.T) {
 		require.NoError(t, err)
 		task, _ = lo.Find(tasks, func(task *asynq.TaskInfo) bool { return task.Type == "workout:settle" })
 		require.NotNil(t, task)
-	}, taskTimeout, pollInterval)
+	}, pollTimeout, pollInterval)
 	assert.WithinRange(t, task.NextProcessAt, beforeStart.Add(30*time.Minute), time.Now().Add(30*time.Minute+time.Second))
 
 	instance.SetTime(session.RequestWindowEndsAt)
@@ -68,5 +63,5 @@ func TestTaskAppliesADeadlineWithoutAScanOrARead(t *testing.T) {
 
 	assert.Eventually(t, func() bool {
 		return len(listEvents(t, league, model.EventSessionUnchallenged)) == 1
-	}, taskTimeout, pollInterval)
+	}, pollTimeout, pollInterval)
 }
