@@ -5,6 +5,7 @@ export * from './Card';
 export * from './Chip';
 export * from './ConfirmSheet';
 export * from './Countdown';
+export * from './DiscardGuard';
 export * from './ErrorBoundary';
 export * from './Gradient';
 export * from './Header';
