@@ -8,6 +8,9 @@ import {createEmitter} from './emitter';
 
 export interface FakePush extends PushService {
   permission: PermissionStatus;
+  /** What the user answers to the system's prompt. */
+  promptResult: PermissionStatus;
+  isRegistered: boolean;
   /** The system's notification list, oldest first. */
   displayed: Notification[];
   badgeCount: number;
@@ -40,15 +43,21 @@ export const createFakePush = (): FakePush => {
   let launchUrl: string | undefined;
   const push: FakePush = {
     permission: 'granted',
+    promptResult: 'granted',
+    isRegistered: false,
     displayed: [],
     badgeCount: 0,
     workout: null,
     getPermission: async () => push.permission,
     register: async () => {
       if (push.permission === 'undetermined') {
-        push.permission = 'granted';
+        push.permission = push.promptResult;
       }
+      push.isRegistered = true;
       return push.permission;
+    },
+    unregister: () => {
+      push.isRegistered = false;
     },
     onToken: tokens.subscribe,
     onOpen: listener => {

@@ -20,6 +20,8 @@ export interface PushService {
   getPermission(): Promise<PermissionStatus>;
   /** Prompts for permission if it is undetermined, then registers the device. */
   register(): Promise<PermissionStatus>;
+  /** Stops remote notifications until the next `register`. */
+  unregister(): void;
   /** Reports the device token after each `register`. Android has none. */
   onToken(listener: (token: string) => void): Unsubscribe;
   /** Reports the deep link of a tapped notification, also from a cold start. */

@@ -1,4 +1,34 @@
-import type {League} from '../../services/api';
+import {StyleSheet, View} from 'react-native';
+import {useAppDispatch} from '../../core/hooks';
+import type {ChatAlertMode, League} from '../../services/api';
+import {setChatAlertMode} from '../../services/notifications/chatAlertMode';
+import type {IconName} from '../Icon';
+import {RadioRow} from '../RadioRow';
+import {Sheet} from '../Sheet';
+import {Text} from '../Text';
+
+export const CHAT_ALERT_MODES: Record<
+  ChatAlertMode,
+  {icon: IconName; title: string; subtitle: string}
+> = {
+  all: {
+    icon: 'bell-outline',
+    title: 'All messages',
+    subtitle: 'Hear about everything',
+  },
+  mentions: {
+    icon: 'at',
+    title: 'Mentions and replies',
+    subtitle: 'Only what’s meant for you',
+  },
+  muted: {
+    icon: 'bell-off-outline',
+    title: 'Muted',
+    subtitle: 'No chat alerts at all',
+  },
+};
+
+const MODES: ChatAlertMode[] = ['all', 'mentions', 'muted'];
 
 interface ChatAlertSheetProps {
   /** Null closes the sheet. */
@@ -6,4 +36,29 @@ interface ChatAlertSheetProps {
   onClose(): void;
 }
 
-export const ChatAlertSheet = (_props: ChatAlertSheetProps) => null;
+export const ChatAlertSheet = ({league, onClose}: ChatAlertSheetProps) => {
+  const dispatch = useAppDispatch();
+  return (
+    <Sheet isOpen={league !== null} onClose={onClose} title="Chat alerts">
+      <Text color="onSurfaceVariant" style={styles.description}>
+        For {league?.name}. Selfie requests aren’t affected.
+      </Text>
+      <View role="radiogroup">
+        {league &&
+          MODES.map(mode => (
+            <RadioRow
+              key={mode}
+              {...CHAT_ALERT_MODES[mode]}
+              isSelected={mode === league.chatAlertMode}
+              onPress={() => {
+                dispatch(setChatAlertMode(league.id, mode));
+                onClose();
+              }}
+            />
+          ))}
+      </View>
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({description: {marginBottom: -4}});

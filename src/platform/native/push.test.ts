@@ -13,6 +13,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
 jest.mock('@react-native-community/push-notification-ios', () => ({
+  abandonPermissions: jest.fn(),
   addEventListener: jest.fn(),
   removeEventListener: jest.fn(),
   requestPermissions: jest.fn(),
@@ -82,6 +83,17 @@ describe('permission', () => {
 
     expect(listener).toHaveBeenCalledWith('ab12');
   });
+});
+
+test.each([
+  ['ios', 1],
+  ['android', 0],
+])('unregistering on %s calls APNs %d times', (platform, expectedCount) => {
+  createService(platform).unregister();
+
+  expect(PushNotificationIOS.abandonPermissions).toHaveBeenCalledTimes(
+    expectedCount,
+  );
 });
 
 describe('taps', () => {

@@ -211,6 +211,11 @@ export function createPushService(): PushService {
   return {
     getPermission,
     register,
+    unregister() {
+      if (Platform.OS === 'ios') {
+        PushNotificationIOS.abandonPermissions();
+      }
+    },
     onToken(listener) {
       if (Platform.OS !== 'ios') {
         return () => {};

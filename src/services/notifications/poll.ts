@@ -1,16 +1,35 @@
+import axios from 'axios';
 import type {PlatformServices} from '../../platform';
 import type {NotificationList} from '../api/api.gen';
 import {displayOnce, MAX_DISPLAYED_COUNT} from './display';
-import {getInBackground} from './request';
 
 const SINCE_KEY = 'notifications.since';
+const REQUEST_TIMEOUT = 15_000;
 
-const fetchNotifications = async (services: PlatformServices, since: string) =>
-  (
-    await getInBackground<NotificationList>(services, '/me/notifications', {
-      since,
-    })
-  )?.body;
+/**
+ * Resolves to null when nobody is signed in. It does without the store, so that
+ * a headless task neither loads the cache nor opens a socket.
+ */
+async function fetchNotifications(
+  services: PlatformServices,
+  since: string,
+): Promise<NotificationList | null> {
+  const accessToken = await services.tokenStorage.load();
+  if (!accessToken) {
+    return null;
+  }
+  const {data, status} = await axios.get<NotificationList>(
+    `${services.apiUrl}/me/notifications`,
+    {
+      params: {since},
+      headers: {Authorization: `Bearer ${accessToken}`},
+      timeout: REQUEST_TIMEOUT,
+      validateStatus: code => code === 200 || code === 401,
+    },
+  );
+  // The user may have signed out during the request.
+  return status === 200 && (await services.tokenStorage.load()) ? data : null;
+}
 
 /** Makes the next poll start at `serverTime`. */
 export const setPollStart = ({storage}: PlatformServices, serverTime: string) =>

@@ -1,0 +1,15 @@
+import type {RootState} from '../../core/types';
+import {api, type SelfieRequest} from '../api';
+
+const selectHome = api.endpoints.getHome.select();
+
+export const selectActiveSession = (state: RootState) =>
+  state.session.status === 'signedIn'
+    ? selectHome(state).data?.activeSession
+    : undefined;
+
+/** The server omits the requester whom the user has blocked. */
+export const formatRequestTitle = ({requester}: SelfieRequest) =>
+  requester?.displayName
+    ? `${requester.displayName} wants proof`
+    : 'Selfie requested';
