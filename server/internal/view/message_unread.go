@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"sweatproof/server/api"
@@ -24,12 +23,6 @@ func (r *Reader) ListReadStates(ctx context.Context, viewerID uuid.UUID) ([]api.
 	states := []api.ReadState{}
 	err := queryReadStates(r.DB.WithContext(ctx), viewerID).Order("leagues.created_at, leagues.id").Find(&states).Error
 	return states, err
-}
-
-// CountUnreadMessages returns the sum of the viewer's unread counts, for the app icon's badge.
-func (r *Reader) CountUnreadMessages(ctx context.Context, viewerID uuid.UUID) (int, error) {
-	states, err := r.ListReadStates(ctx, viewerID)
-	return lo.SumBy(states, func(state api.ReadState) int { return state.UnreadCount }), err
 }
 
 // findReadState fails with not_found unless the viewer is a current member.
