@@ -35,7 +35,7 @@ func TestAnyOneEmojiIsAReaction(t *testing.T) {
 	message := league.Owner.SendMessage(league, "PR!")
 	expected := api.Reactions{}
 
-	for _, emoji := range []string{"👍", "👍🏽", "👨‍👩‍👧", "🏋🏽‍♀️", "🧑🏻‍🤝‍🧑🏿", "🇩🇪", "#️⃣", "🫩"} {
+	for _, emoji := range []string{"👍", "👍🏽", "👨‍👩‍👧", "🏋🏽‍♀️", "🧑🏻‍🤝‍🧑🏿", "🇩🇪", "#️⃣", "1️⃣", "⌚", "🫩"} {
 		league.Member.AddReaction(message, emoji).RequireSuccess()
 		expected[emoji] = append(expected[emoji], league.Member.ID)
 	}
@@ -48,7 +48,7 @@ func TestAnythingButOneEmojiIsRefused(t *testing.T) {
 	league := apptest.NewServer(t).CreateLeague()
 	message := league.Owner.SendMessage(league, "PR!")
 
-	for _, value := range []string{"a", "1", "👍👍", "👍 ", "\uFE0F", "\x00", "\xff"} {
+	for _, value := range []string{"a", "1", "👍👍", "🇩", "👍 ", "\uFE0F", "\x00", "\xff"} {
 		league.Member.AddReaction(message, value).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidEmoji)
 	}
 }
@@ -64,6 +64,16 @@ func TestSpellingsWithAndWithoutFE0FAreOneReaction(t *testing.T) {
 
 	expected := api.Reactions{"\u2764\uFE0F": {league.Member.ID}, "👍": {league.Member.ID}}
 	assert.Equal(t, expected, league.Owner.ListMessages(league)[0].Reactions)
+}
+
+func TestCoupleWithOneSkinToneGetsItForBothPeople(t *testing.T) {
+	t.Parallel()
+	league := apptest.NewServer(t).CreateLeague()
+	message := league.Owner.SendMessage(league, "PR!")
+
+	league.Member.AddReaction(message, "👩🏽\u200D❤\uFE0F\u200D👨").RequireSuccess()
+
+	assert.Equal(t, api.Reactions{"👩🏽\u200D❤\uFE0F\u200D👨🏽": {league.Member.ID}}, league.Owner.ListMessages(league)[0].Reactions)
 }
 
 func TestRemovalTakesOnlyTheUsersOwnReaction(t *testing.T) {
