@@ -14,10 +14,14 @@ export const LISTENING_PATTERN = /^Listening on (\S+)$/m;
 
 /** `go run` does not forward signals, so callers run the binary themselves. */
 export const buildServer = async () => {
-  const compiler = spawn('go', ['build', '-o', SERVER_BINARY, './dev'], {
-    cwd: path.join(PROJECT_DIRECTORY, 'server'),
-    stdio: 'inherit',
-  });
+  const compiler = spawn(
+    'go',
+    ['build', '-buildvcs=false', '-o', SERVER_BINARY, './dev'],
+    {
+      cwd: path.join(PROJECT_DIRECTORY, 'server'),
+      stdio: 'inherit',
+    },
+  );
   const [exitCode] = await once(compiler, 'exit');
   if (exitCode !== 0) {
     throw new Error(`go build ./dev exited with code ${exitCode}`);

@@ -9,6 +9,7 @@ import {PROJECT_DIRECTORY} from '../../dev/goServer';
 import {ServerClient, type UserClient} from './apiClient';
 import {relaunchApp, type PhoneOptions} from './phone';
 import {saveScreenshot} from './screenshot';
+import {prepareSeedTemplate} from './seedTemplate';
 import {DataSet, startPreview, startServer} from './server';
 
 // The browser's own reports, which a phone does not make.
@@ -31,33 +32,17 @@ interface TestFixtures {
   captureScreen(page: Page, name: string): Promise<void>;
 }
 
-interface WorkerFixtures {
-  /** Resolves to the name of a seeded database that tests copy. */
-  getSeedTemplate(): Promise<string>;
-}
-
-export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+export const test = baseTest.extend<TestFixtures>({
   seeded: [false, {option: true}],
   expectedConsoleMessage: [undefined, {option: true}],
 
-  getSeedTemplate: [
-    async ({}, provide) => {
-      const template = new DataSet({DEV_SEED: 'true'});
-      let preparation: Promise<void> | undefined;
-      await provide(async () => {
-        await (preparation ??= template.runCommand('prepare'));
-        return template.name;
-      });
-      await template.runCommand('drop');
-    },
-    {scope: 'worker'},
-  ],
-
   server: [
-    async ({seeded, getSeedTemplate, request}, provide, testInfo) => {
+    async ({seeded, request}, provide, testInfo) => {
       const dataSet = new DataSet({
         DEV_SEED: 'false',
-        DEV_TEMPLATE: seeded ? await getSeedTemplate() : '',
+        DEV_TEMPLATE: seeded
+          ? await prepareSeedTemplate(testInfo.project.outputDir)
+          : '',
       });
       try {
         const server = await startServer(dataSet);

@@ -12,12 +12,17 @@ import {
 export const START_TIME = '2027-01-08T07:11:00Z';
 export const TIME_ZONE = 'Europe/London';
 
-/** A database with its images and Redis namespace, all with a random name. */
+export const createDataSetName = () =>
+  `sweatproof_e2e_${randomBytes(6).toString('hex')}`;
+
+/** A database with the images and the Redis namespace of the same name. */
 export class DataSet {
-  readonly name = `sweatproof_e2e_${randomBytes(6).toString('hex')}`;
   readonly env: NodeJS.ProcessEnv;
 
-  constructor(variables: NodeJS.ProcessEnv) {
+  constructor(
+    variables: NodeJS.ProcessEnv,
+    readonly name = createDataSetName(),
+  ) {
     const databaseUrl = new URL(
       process.env.DATABASE_URL ?? 'postgres://localhost:5432',
     );
