@@ -1,5 +1,7 @@
 // What the preview shares with its phone frame and Playwright.
 
+import type {PushCommand} from './pushProtocol';
+
 /** The path under which the preview's own origin serves the Go server. */
 export const API_PATH = '/api';
 
@@ -15,4 +17,4 @@ export const DEVICE_KEYS = {
 
 /** Sent to the app's window with `postMessage`. */
 export type DeviceCommand =
-  {type: 'openLink'; url: string} | {type: 'enterForeground'};
+  {type: 'openLink'; url: string} | {type: 'enterForeground'} | PushCommand;

@@ -5,7 +5,7 @@ import {cameraService, capturePhoto} from './camera';
 import {enterForeground, getAppVersion, setCameraPermission} from './device';
 import {images, pickImageFile} from './images';
 import {API_PATH, LINK_PARAMETER, type DeviceCommand} from './protocol';
-import {createPreviewPush} from './push';
+import {createPreviewPush, setNotificationPermission} from './push';
 import {files, storage, tokenStorage} from './storage';
 import {createParagraph, showSystemSheet} from './systemSheet';
 
@@ -36,10 +36,12 @@ const openSystemSettings = async () => {
   const action = await showSystemSheet({
     title: 'System settings',
     content: createParagraph('Choose what Sweatproof may use.'),
-    actions: ['Close', 'Allow camera'],
+    actions: ['Close', 'Allow camera', 'Allow notifications'],
   });
   if (action === 'Allow camera') {
     setCameraPermission('granted');
+  } else if (action === 'Allow notifications') {
+    setNotificationPermission('granted');
   }
   enterForeground();
 };

@@ -18,6 +18,7 @@ func (s *devServer) registerRoutes(routes *gin.RouterGroup) {
 	routes.POST("/clock", s.advanceClock)
 	routes.GET("/sign-in-input", func(c *gin.Context) { c.JSON(http.StatusOK, s.createSignInInput(c.Query("name"))) })
 	routes.GET("/mail", gin.WrapH(&s.sentMail))
+	routes.GET("/pushes", gin.WrapH(&s.sentPushes))
 	routes.GET("/photo", func(c *gin.Context) { c.Data(http.StatusOK, "image/jpeg", seed.DrawSamplePhoto()) })
 }
 

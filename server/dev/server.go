@@ -13,17 +13,19 @@ import (
 
 	"sweatproof/server/dev/issuer"
 	"sweatproof/server/dev/mailbox"
+	"sweatproof/server/dev/pushlog"
 	"sweatproof/server/dev/seed"
 	"sweatproof/server/internal/app"
 	"sweatproof/server/internal/model"
 )
 
 type devServer struct {
-	app      *app.App
-	clock    *adjustableClock
-	issuer   *issuer.Issuer
-	listener net.Listener
-	sentMail mailbox.Mailbox
+	app        *app.App
+	clock      *adjustableClock
+	issuer     *issuer.Issuer
+	listener   net.Listener
+	sentMail   mailbox.Mailbox
+	sentPushes pushlog.Log
 }
 
 // newDevServer starts the issuer and prepares the App and its data.
@@ -52,6 +54,7 @@ func newDevServer(ctx context.Context, s settings) (*devServer, error) {
 	dependencies := app.Dependencies{
 		Clock:      server.clock,
 		MailSender: &server.sentMail,
+		PushSender: &server.sentPushes,
 		Logger:     slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 	}
 	if server.app, err = app.New(ctx, cfg, dependencies); err != nil {

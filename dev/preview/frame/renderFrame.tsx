@@ -3,6 +3,7 @@ import {createRoot} from 'react-dom/client';
 import type {DeviceCommand} from '../protocol';
 import {ClockPanel} from './ClockPanel';
 import {DevicePanel} from './DevicePanel';
+import {NotificationPanel} from './NotificationPanel';
 import './frame.css';
 
 // The app runs in an iframe, which confines its modals and gives it a phone's
@@ -27,6 +28,7 @@ const Frame = ({appUrl}: {appUrl: string}) => {
           to play a friend.
         </p>
         <ClockPanel sendCommand={sendCommand} />
+        <NotificationPanel sendCommand={sendCommand} />
         <DevicePanel sendCommand={sendCommand} />
       </aside>
     </main>
