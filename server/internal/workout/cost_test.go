@@ -4,6 +4,7 @@ import (
 	"context"
 	_ "embed"
 	"fmt"
+	"slices"
 	"testing"
 	"time"
 
@@ -108,23 +109,29 @@ func TestReadsOfA20MemberLeagueWithThreeYearsOfHistory(t *testing.T) {
 	})
 }
 
+func getMedianMilliseconds(durations []time.Duration) float64 {
+	slices.Sort(durations)
+	return 1000 * durations[len(durations)/2].Seconds()
+}
+
 // BenchmarkHistoryCost alternates between a league with a month of history and
-// one with three years, so that other load affects both alike.
+// one with three years, so that other load affects both alike. It reports medians.
 func BenchmarkHistoryCost(b *testing.B) {
 	leagues := []apptest.League{createLeagueWithHistory(b, 20, monthWeekCount), createLeagueWithHistory(b, 20, threeYearWeekCount)}
 	for name, read := range map[string]readFunc{"dashboard": readDashboard, "statistics": readStatistics} {
 		b.Run(name, func(b *testing.B) {
-			var seconds [2]float64
+			var durations [2][]time.Duration
 			for b.Loop() {
 				for index, league := range leagues {
 					startTime := time.Now()
 					require.NoError(b, read(b.Context(), newReader(league, logger.Discard), league))
-					seconds[index] += time.Since(startTime).Seconds()
+					durations[index] = append(durations[index], time.Since(startTime))
 				}
 			}
-			b.ReportMetric(1000*seconds[0]/float64(b.N), "month-ms/op")
-			b.ReportMetric(1000*seconds[1]/float64(b.N), "three-years-ms/op")
-			b.ReportMetric(seconds[1]/seconds[0], "ratio")
+			month, threeYears := getMedianMilliseconds(durations[0]), getMedianMilliseconds(durations[1])
+			b.ReportMetric(month, "month-ms")
+			b.ReportMetric(threeYears, "three-years-ms")
+			b.ReportMetric(threeYears/month, "ratio")
 		})
 	}
 }
