@@ -1,0 +1,92 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {
+  ListCard,
+  ListRow,
+  SectionTitle,
+  Sheet,
+  type IconName,
+} from '../../components';
+import {LeaveLeagueSheet} from '../../components/account/LeaveLeagueSheet';
+import {ChatAlertSheet} from '../../components/notifications/ChatAlertSheet';
+import type {ChatAlertMode, League} from '../../services/api';
+import {formatCount} from '../../utils/text';
+
+const CHAT_ALERT_SUMMARIES: Record<
+  ChatAlertMode,
+  {icon: IconName; subtitle: string}
+> = {
+  all: {icon: 'bell-outline', subtitle: 'Chat: all messages'},
+  mentions: {icon: 'at', subtitle: 'Chat: mentions and replies'},
+  muted: {icon: 'bell-off-outline', subtitle: 'Chat: muted'},
+};
+
+type OpenSheet =
+  | {type: 'picker'; leagueId?: undefined}
+  | {type: 'alerts' | 'leave'; leagueId: string};
+
+export const LeagueSection = ({leagues}: {leagues: League[]}) => {
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const sheetLeague = leagues.find(({id}) => id === sheet?.leagueId) ?? null;
+  const closeSheet = () => setSheet(undefined);
+  const [firstLeague] = leagues;
+
+  return (
+    <>
+      {firstLeague && (
+        <>
+          <SectionTitle>Your leagues</SectionTitle>
+          <ListCard>
+            {leagues.map(({id, name, chatAlertMode}) => (
+              <ListRow
+                key={id}
+                {...CHAT_ALERT_SUMMARIES[chatAlertMode]}
+                title={name}
+                hasChevron
+                onPress={() => setSheet({type: 'alerts', leagueId: id})}
+              />
+            ))}
+            <ListRow
+              icon="exit-run"
+              tone="neutral"
+              title="Leave league"
+              hasChevron
+              onPress={() =>
+                setSheet(
+                  leagues.length === 1
+                    ? {type: 'leave', leagueId: firstLeague.id}
+                    : {type: 'picker'},
+                )
+              }
+            />
+          </ListCard>
+        </>
+      )}
+      <ChatAlertSheet
+        league={sheet?.type === 'alerts' ? sheetLeague : null}
+        onClose={closeSheet}
+      />
+      <Sheet
+        isOpen={sheet?.type === 'picker'}
+        onClose={closeSheet}
+        title="Leave which league?">
+        <View>
+          {leagues.map(({id, name, memberCount}) => (
+            <ListRow
+              key={id}
+              icon="trophy-outline"
+              title={name}
+              subtitle={formatCount(memberCount, 'member')}
+              hasChevron
+              onPress={() => setSheet({type: 'leave', leagueId: id})}
+            />
+          ))}
+        </View>
+      </Sheet>
+      <LeaveLeagueSheet
+        league={sheet?.type === 'leave' ? sheetLeague : null}
+        onClose={closeSheet}
+      />
+    </>
+  );
+};
