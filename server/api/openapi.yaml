@@ -1610,7 +1610,7 @@ components:
         weeks:
           type: array
           items: {$ref: '#/components/schemas/WeekCount'}
-          description: 'The last 12 weeks, oldest first.'
+          description: 'The last 12 weeks, oldest first, without those before the member first joined.'
 
     Statistics:
       type: object

@@ -1013,7 +1013,7 @@ export type LeagueStatistics = {
   leagueName: string;
   currentStreak: number;
   bestStreak: number;
-  /** The last 12 weeks, oldest first. */
+  /** The last 12 weeks, oldest first, without those before the member first joined. */
   weeks: WeekCount[];
 };
 export type Statistics = {
