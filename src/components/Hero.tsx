@@ -30,7 +30,7 @@ export const Hero = ({children}: {children: ReactNode}) => (
 );
 
 interface Statistic {
-  value: number;
+  value: number | string;
   label: string;
 }
 

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {useAppDispatch} from '../core/hooks';
 import {leagueSelected} from '../services/session/preferencesSlice';
 
@@ -6,8 +7,11 @@ import {leagueSelected} from '../services/session/preferencesSlice';
 export const useOpenLeague = () => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  return (leagueId: string) => {
-    dispatch(leagueSelected(leagueId));
-    navigation.navigate('Tabs', {screen: 'League'}, {pop: true});
-  };
+  return useCallback(
+    (leagueId: string) => {
+      dispatch(leagueSelected(leagueId));
+      navigation.navigate('Tabs', {screen: 'League'}, {pop: true});
+    },
+    [dispatch, navigation],
+  );
 };

@@ -4,13 +4,14 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {Image} from '../services/api';
+import type {Image, ListActivityApiArg} from '../services/api';
 
 /** League, Activity and Chat show the selected league. */
 export type TabRoutes = {
   Home: undefined;
   League: undefined;
-  Activity: {weekKey?: string} | undefined;
+  /** The filter applies only while `leagueId` is the selected league. */
+  Activity: ListActivityApiArg | undefined;
   Chat: {messageId?: string} | undefined;
 };
 

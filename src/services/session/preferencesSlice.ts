@@ -10,6 +10,8 @@ interface PreferencesState {
   /** Most recently selected first. Their screens are kept for offline use. */
   recentLeagueIds: string[];
   lastWorkoutKind: WorkoutKind | null;
+  /** Set when What's new is dismissed, which may be before the server can be told. */
+  seenIntroVersion: string | null;
   /** The last week, by league id, whose met goal was celebrated. */
   celebratedWeekKeys: Record<string, string>;
   /** The last week, by league id, whose recap was dismissed. */
@@ -22,6 +24,7 @@ const initialState: PreferencesState = {
   selectedLeagueId: null,
   recentLeagueIds: [],
   lastWorkoutKind: null,
+  seenIntroVersion: null,
   celebratedWeekKeys: {},
   dismissedRecapKeys: {},
 };
@@ -41,6 +44,9 @@ export const preferencesSlice = createSlice({
     },
     workoutKindChosen(state, action: PayloadAction<WorkoutKind | null>) {
       state.lastWorkoutKind = action.payload;
+    },
+    introDismissed(state, action: PayloadAction<string>) {
+      state.seenIntroVersion = action.payload;
     },
     goalCelebrated(state, {payload}: LeagueWeekAction) {
       state.celebratedWeekKeys[payload.leagueId] = payload.weekKey;
@@ -63,6 +69,7 @@ export const {
   leagueSelected,
   leagueDeselected,
   workoutKindChosen,
+  introDismissed,
   goalCelebrated,
   recapDismissed,
 } = preferencesSlice.actions;

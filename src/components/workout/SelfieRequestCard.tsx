@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {Avatar, Button, Countdown, CountdownBar, Gradient, Text} from '..';
+import {useAppDispatch, useAppSelector} from '../../core/hooks';
+import {useHasPassed} from '../../hooks/useHasPassed';
+import {api, type SelfieRequest, type Session} from '../../services/api';
+import {radius, spacing, useColors} from '../../theme';
+import {formatName} from '../../utils/text';
+import {formatTime} from '../../utils/time';
+
+interface SelfieRequestCardProps {
+  session: Session;
+  request: SelfieRequest;
+}
+
+/** The request that the user has to answer. It goes away at the deadline, also offline. */
+export const SelfieRequestCard = ({
+  session,
+  request,
+}: SelfieRequestCardProps) => {
+  const colors = useColors();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const isOverdue = useHasPassed(request.deadlineAt);
+  const isSending = useAppSelector(
+    ({pendingSelfie: {selfie}}) =>
+      selfie?.requestId === request.id && selfie.isSubmitted,
+  );
+
+  const openCamera = () => {
+    const arg = {requestId: request.id};
+    dispatch(
+      api.util.upsertQueryEntries([
+        {endpointName: 'getRequest', arg, value: session},
+      ]),
+    );
+    navigation.navigate('SelfieCapture', arg);
+  };
+
+  if (isOverdue) {
+    return null;
+  }
+  return (
+    <View style={[styles.card, {backgroundColor: colors.requestStart}]}>
+      <Gradient stops={['requestStart', 'requestEnd']} isHorizontal />
+      <View style={styles.row}>
+        {request.requester && <Avatar person={request.requester} />}
+        <View style={styles.text}>
+          <Text role="heading" variant="title" color="onDark">
+            {request.requester
+              ? `${formatName(request.requester)} wants proof`
+              : 'Time for a selfie'}
+          </Text>
+          <Text variant="caption" color="onDark">
+            Send a selfie by {formatTime(request.deadlineAt)}
+          </Text>
+        </View>
+        <Countdown
+          endsAt={request.deadlineAt}
+          variant="headline"
+          color="onDark"
+        />
+      </View>
+      <CountdownBar startsAt={request.createdAt} endsAt={request.deadlineAt} />
+      <Button
+        label={isSending ? 'Sending your selfie…' : 'Take selfie'}
+        icon={isSending ? 'cloud-upload-outline' : 'camera'}
+        variant="light"
+        onPress={openCamera}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.gap,
+    padding: spacing.card,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+  row: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  text: {flex: 1},
+});
