@@ -1,1 +1,90 @@
-export const CreateLeagueContainer = () => null;
+import {FormikProvider, useFormik} from 'formik';
+import {
+  BackHeader,
+  Button,
+  Card,
+  DiscardGuard,
+  Illustration,
+  Page,
+  Screen,
+  Sheet,
+  Text,
+} from '../../components';
+import {ChoiceRow} from '../../components/league/ChoiceRow';
+import {Invite} from '../../components/league/Invite';
+import {LeagueFields} from '../../components/league/LeagueFields';
+import {leagueFormSchema} from '../../components/league/leagueForm';
+import {NotificationNotice} from '../../components/notifications/NotificationNotice';
+import {useOpenLeague} from '../../hooks/useOpenLeague';
+import {api, type LeagueInput} from '../../services/api';
+import {formatTimeZone, getDeviceTimeZone} from '../../utils/time';
+
+/** Monday first. The API counts from Sunday. */
+const START_DAY_CHOICES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+].map((name, index) => ({
+  value: (index + 1) % 7,
+  label: name.slice(0, 2),
+  accessibleName: name,
+}));
+
+export const CreateLeagueContainer = () => {
+  const openLeague = useOpenLeague();
+  const [createLeague, {data: league}] = api.useCreateLeagueMutation();
+  const form = useFormik<LeagueInput>({
+    initialValues: {
+      name: '',
+      weeklyGoal: 3,
+      allowExtra: true,
+      weekStartDay: 1,
+      timezone: getDeviceTimeZone(),
+    },
+    validationSchema: leagueFormSchema,
+    onSubmit: leagueInput => createLeague({leagueInput}).unwrap(),
+  });
+  return (
+    <Screen header={<BackHeader title="Create league" />}>
+      <FormikProvider value={form}>
+        <Page
+          footer={<Button label="Create league" onPress={form.submitForm} />}>
+          <LeagueFields />
+          <Card>
+            <ChoiceRow
+              label="Week starts on"
+              choices={START_DAY_CHOICES}
+              value={form.values.weekStartDay}
+              onChange={day => form.setFieldValue('weekStartDay', day)}
+            />
+            <Text variant="caption" color="onSurfaceVariant">
+              Weeks reset at midnight, {formatTimeZone(form.values.timezone)}.
+              This can’t be changed later.
+            </Text>
+          </Card>
+        </Page>
+      </FormikProvider>
+      <DiscardGuard hasUnsavedInput={form.values.name !== '' && !league} />
+      {league && (
+        <Sheet isOpen onClose={() => openLeague(league.id)}>
+          <Illustration
+            icon="party-popper"
+            title={`${league.name} is ready`}
+            message="Friends join with this code."
+          />
+          <Invite league={league} />
+          <NotificationNotice />
+          <Button
+            label="Go to league"
+            variant="secondary"
+            onPress={() => openLeague(league.id)}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
+};
