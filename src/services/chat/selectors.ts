@@ -46,6 +46,17 @@ export const selectUnreadCount = (
     : 0;
 };
 
+/** The badge counts by league id. The chat on screen shows its own count, so its badge is 0. */
+export const selectUnreadCounts = (state: RootState): Record<string, number> =>
+  Object.fromEntries(
+    state.session.leagueIds.map(leagueId => [
+      leagueId,
+      leagueId === selectVisibleChatLeagueId(state)
+        ? 0
+        : selectUnreadCount(state, leagueId),
+    ]),
+  );
+
 /** The leagues whose messages are kept in memory and in storage. */
 export const selectCachedLeagueIds = ({preferences, session}: RootState) =>
   listRetainedLeagueIds(preferences.recentLeagueIds, session.leagueIds);
