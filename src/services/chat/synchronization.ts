@@ -34,7 +34,7 @@ const MAX_CATCH_UP_COUNT = 300;
 /** How far past the reader's position a refetched window extends. */
 const ANCHOR_MARGIN = 25;
 
-type PageQuery = Omit<ListMessagesApiArg, 'leagueId'>;
+export type PageQuery = Omit<ListMessagesApiArg, 'leagueId'>;
 
 const fetchPage = (leagueId: string, query: PageQuery) =>
   fetchVisibleData<MessagePage>({

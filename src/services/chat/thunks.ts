@@ -82,7 +82,10 @@ export const deleteMessage =
 
 /** Shows the change at once, and rolls it back with a toast if the request fails. */
 export const toggleReaction =
-  ({id: messageId, leagueId}: Message, emoji: string): AppThunk<Promise<void>> =>
+  (
+    {id: messageId, leagueId}: Message,
+    emoji: string,
+  ): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const getChoice = () =>
       getState().chatStatus.pendingReactions[messageId]?.[emoji];
