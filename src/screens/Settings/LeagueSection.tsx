@@ -1,25 +1,13 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {
-  ListCard,
-  ListRow,
-  SectionTitle,
-  Sheet,
-  type IconName,
-} from '../../components';
+import {ListCard, ListRow, SectionTitle, Sheet} from '../../components';
 import {LeaveLeagueSheet} from '../../components/account/LeaveLeagueSheet';
-import {ChatAlertSheet} from '../../components/notifications/ChatAlertSheet';
-import type {ChatAlertMode, League} from '../../services/api';
+import {
+  CHAT_ALERT_MODES,
+  ChatAlertSheet,
+} from '../../components/notifications/ChatAlertSheet';
+import type {League} from '../../services/api';
 import {formatCount} from '../../utils/text';
-
-const CHAT_ALERT_SUMMARIES: Record<
-  ChatAlertMode,
-  {icon: IconName; subtitle: string}
-> = {
-  all: {icon: 'bell-outline', subtitle: 'Chat: all messages'},
-  mentions: {icon: 'at', subtitle: 'Chat: mentions and replies'},
-  muted: {icon: 'bell-off-outline', subtitle: 'Chat: muted'},
-};
 
 type OpenSheet =
   | {type: 'picker'; leagueId?: undefined}
@@ -40,8 +28,9 @@ export const LeagueSection = ({leagues}: {leagues: League[]}) => {
             {leagues.map(({id, name, chatAlertMode}) => (
               <ListRow
                 key={id}
-                {...CHAT_ALERT_SUMMARIES[chatAlertMode]}
+                icon={CHAT_ALERT_MODES[chatAlertMode].icon}
                 title={name}
+                subtitle={`Chat: ${CHAT_ALERT_MODES[chatAlertMode].title.toLowerCase()}`}
                 hasChevron
                 onPress={() => setSheet({type: 'alerts', leagueId: id})}
               />

@@ -12,18 +12,13 @@ export const WorkoutAlertsRow = () => {
   const pendingValue = isLoading
     ? originalArgs?.userUpdate.workoutNotif
     : undefined;
-  const isOn = pendingValue ?? me?.workoutNotif ?? false;
 
   return (
     <SwitchRow
       icon="run"
       title="Workout alerts"
-      subtitle={
-        isOn
-          ? 'Selfie requests and results'
-          : 'Off: you could miss a selfie request'
-      }
-      value={isOn}
+      subtitle="Selfie requests and results"
+      value={pendingValue ?? me?.workoutNotif ?? false}
       onChange={workoutNotif =>
         updateMe({userUpdate: {workoutNotif}})
           .unwrap()

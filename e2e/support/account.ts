@@ -1,0 +1,27 @@
+import type {Page} from '@playwright/test';
+import type {League} from '../../src/services/api/api.gen';
+import type {UserClient} from './apiClient';
+
+/** Presses each button in turn. A string matches the start of its name. */
+export const pressButtons = async (page: Page, ...names: string[]) => {
+  for (const name of names) {
+    await page.getByRole('button', {name: new RegExp(`^${name}`)}).click();
+  }
+};
+
+export const openMembers = async (page: Page) => {
+  await page.getByRole('tab', {name: 'League'}).click();
+  await pressButtons(page, 'Members');
+};
+
+/** Starts a workout of `author`, who answers the request of `reviewer`. */
+export const createApprovedSelfie = async (
+  league: League,
+  author: UserClient,
+  reviewer: UserClient,
+) => {
+  const session = await reviewer.requestSelfie(
+    await author.startSession(league),
+  );
+  return reviewer.reviewSelfie(await author.submitSelfie(session));
+};
