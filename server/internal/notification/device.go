@@ -14,8 +14,13 @@ import (
 	"sweatproof/server/internal/model"
 )
 
-// maxUnreadCount is where the count of one league stops, as in a read state.
-const maxUnreadCount = 100
+const (
+	// maxUnreadCount is where the count of one league stops, as in a read state.
+	maxUnreadCount = 100
+	// maxCountedMessages bounds a badge's cost. The count is too low only if more
+	// than half of these messages are from blocked users or reported.
+	maxCountedMessages = 2 * maxUnreadCount
+)
 
 type device struct {
 	AuthSessionID uuid.UUID `gorm:"primaryKey"`
@@ -61,14 +66,24 @@ func countBadges(db *gorm.DB, userIDs []uuid.UUID) (map[uuid.UUID]int, error) {
 		UnreadCount int
 	}
 	var badges []badge
-	err := db.Raw(`SELECT user_id, count(*) AS unread_count FROM memberships, LATERAL (
-			SELECT FROM messages
-			WHERE messages.league_id = memberships.league_id AND sequence > last_read_sequence
-				AND sender_id <> user_id AND NOT deleted AND NOT hidden
-				AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = user_id AND blocked_id = sender_id)
-				AND NOT EXISTS (SELECT FROM reports WHERE reporter_id = user_id AND target_id = messages.id)
-			ORDER BY sequence DESC LIMIT ?) AS unread
-		WHERE status = 'active' AND chat_alert_mode <> 'muted' AND user_id`+matchAny+`
-		GROUP BY user_id`, maxUnreadCount, joinIDs(userIDs)).Scan(&badges).Error
+	ids := joinIDs(userIDs)
+	// A league's messages are read once, not once per member.
+	err := db.Raw(`WITH readers AS (
+			SELECT league_id, user_id, last_read_sequence FROM memberships
+			WHERE status = 'active' AND chat_alert_mode <> 'muted' AND user_id`+matchAny+`
+		), newest AS MATERIALIZED (
+			SELECT page.* FROM (SELECT league_id, min(last_read_sequence) AS position FROM readers GROUP BY league_id) AS slowest,
+			LATERAL (
+				SELECT id, league_id, sequence, sender_id FROM messages
+				WHERE league_id = slowest.league_id AND sequence > slowest.position AND NOT deleted AND NOT hidden
+				ORDER BY sequence DESC LIMIT ?) AS page
+		), counts AS (
+			SELECT user_id, least(count(*), ?) AS unread_count FROM readers JOIN newest USING (league_id)
+			WHERE sequence > last_read_sequence AND sender_id <> user_id
+				AND (user_id, sender_id) NOT IN (SELECT blocker_id, blocked_id FROM blocks WHERE blocker_id`+matchAny+`)
+				AND (user_id, newest.id) NOT IN (SELECT reporter_id, target_id FROM reports WHERE reporter_id`+matchAny+`)
+			GROUP BY user_id, league_id
+		) SELECT user_id, sum(unread_count)::int AS unread_count FROM counts GROUP BY user_id`,
+		ids, maxCountedMessages, maxUnreadCount, ids, ids).Scan(&badges).Error
 	return lo.SliceToMap(badges, func(row badge) (uuid.UUID, int) { return row.UserID, row.UnreadCount }), err
 }

@@ -7,9 +7,9 @@ import {useContext, useEffect, useState, useSyncExternalStore} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useAppSelector} from '../../core/hooks';
+import {useAppDispatch, useAppSelector} from '../../core/hooks';
 import {useHasPassed} from '../../hooks/useHasPassed';
-import type {SelfieRequest} from '../../services/api';
+import {api, type SelfieRequest, type Session} from '../../services/api';
 import {
   formatRequestTitle,
   selectActiveSession,
@@ -35,13 +35,17 @@ const useCurrentRouteName = () => {
   );
 };
 
+interface RequestProps {
+  session: Session;
+  request: SelfieRequest;
+}
+
 const Banner = ({
+  session,
   request,
   onDismiss,
-}: {
-  request: SelfieRequest;
-  onDismiss(): void;
-}) => {
+}: RequestProps & {onDismiss(): void}) => {
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -50,6 +54,16 @@ const Banner = ({
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
+
+  const openCamera = () => {
+    const arg = {requestId: request.id};
+    dispatch(
+      api.util.upsertQueryEntries([
+        {endpointName: 'getRequest', arg, value: session},
+      ]),
+    );
+    navigation.navigate('SelfieCapture', arg);
+  };
 
   return (
     <Animated.View
@@ -69,9 +83,7 @@ const Banner = ({
       />
       <Touchable
         aria-label={`${title}. Open the camera`}
-        onPress={() =>
-          navigation.navigate('SelfieCapture', {requestId: request.id})
-        }
+        onPress={openCamera}
         style={styles.action}>
         <View style={[styles.camera, {backgroundColor: colors.onDark}]}>
           <Icon name="camera" color="requestStart" />
@@ -95,16 +107,10 @@ const Banner = ({
   );
 };
 
-const RunningRequest = ({
-  request,
-  leagueId,
-}: {
-  request: SelfieRequest;
-  leagueId: string;
-}) => {
+const RunningRequest = ({session, request}: RequestProps) => {
   const routeName = useCurrentRouteName();
   const isLeagueSelected = useAppSelector(
-    state => state.preferences.selectedLeagueId === leagueId,
+    state => state.preferences.selectedLeagueId === session.leagueId,
   );
   const isUploading = useAppSelector(
     state => state.pendingSelfie.selfie?.isSubmitted,
@@ -130,7 +136,11 @@ const RunningRequest = ({
     return null;
   }
   return (
-    <Banner request={request} onDismiss={() => setDismissedPhase(phase)} />
+    <Banner
+      session={session}
+      request={request}
+      onDismiss={() => setDismissedPhase(phase)}
+    />
   );
 };
 
@@ -144,7 +154,7 @@ export const SelfieRequestBanner = () => {
     <RunningRequest
       key={session.id}
       request={session.request}
-      leagueId={session.leagueId}
+      session={session}
     />
   ) : null;
 };

@@ -1,7 +1,7 @@
 import type {RootState} from '../../core/types';
 import {api, type SelfieRequest} from '../api';
 
-const selectHome = api.endpoints.getHome.select();
+export const selectHome = api.endpoints.getHome.select();
 
 export const selectActiveSession = (state: RootState) =>
   state.session.status === 'signedIn'
@@ -12,4 +12,4 @@ export const selectActiveSession = (state: RootState) =>
 export const formatRequestTitle = ({requester}: SelfieRequest) =>
   requester?.displayName
     ? `${requester.displayName} wants proof`
-    : 'Selfie requested';
+    : 'Time for a selfie';

@@ -59,6 +59,5 @@ export async function eraseDisplayed({
 }: DisplayServices): Promise<void> {
   await lastDisplay;
   await push.remove((await push.listDisplayed()).map(({id}) => id));
-  await push.setBadgeCount(0);
   await storage.removeItem(SHOWN_IDS_KEY);
 }

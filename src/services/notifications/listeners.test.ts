@@ -12,6 +12,7 @@ import {
   getTimeInMinutes,
   launchApp,
   LEAGUE_ID,
+  openTab,
 } from '../../../dev/testing';
 import {appResumed} from '../../core/actions';
 import {api} from '../api';
@@ -142,6 +143,17 @@ describe('display', () => {
     },
   );
 
+  test('the chat on screen raises no notification, unlike another chat', async () => {
+    const {emitFrame, push} = await launch();
+    const other = createNotification({id: 'other'});
+    await openTab('Chat');
+
+    await emitFrame(NOTIFICATION_FRAME);
+    await emitFrame({type: 'notification', notification: other});
+
+    expect(push.displayed).toEqual([other]);
+  });
+
   test('a background reconnection on Android shows what it missed', async () => {
     const {emitFrame, push, server, services} = await launch({
       platform: 'android',
@@ -167,6 +179,53 @@ describe('display', () => {
     expect(server.listRequests('GET /me/notifications')[0].query.since).toBe(
       serverTime,
     );
+  });
+});
+
+describe('icon badge', () => {
+  const readState = {
+    leagueId: LEAGUE_ID,
+    lastReadSequence: 0,
+    unreadCount: 2,
+    sequence: 2,
+  };
+  const launchWithUnreadMessages = async () => {
+    const app = await launch({
+      routes: {
+        'GET /me/read-states': {readStates: [readState]},
+        [`GET /leagues/${LEAGUE_ID}/messages`]: {
+          messages: [],
+          hasOlder: false,
+          hasNewer: false,
+          readState,
+          sequence: 2,
+        },
+      },
+    });
+    await waitFor(() => expect(app.push.badgeCount).toBe(2));
+    return app;
+  };
+
+  test('follows a read on another device', async () => {
+    const {emitFrame, push} = await launchWithUnreadMessages();
+
+    await emitFrame({
+      type: 'read.updated',
+      readState: {...readState, lastReadSequence: 2, unreadCount: 0},
+    });
+
+    expect(push.badgeCount).toBe(0);
+  });
+
+  test('leaves out a muted league', async () => {
+    const {emitFrame, push, server} = await launchWithUnreadMessages();
+    server.routes['GET /leagues'] = createHome([
+      createDashboard({league: createLeague({chatAlertMode: 'muted'})}),
+    ]);
+
+    await emitFrame(createEvent('league.updated'));
+
+    await waitFor(() => expect(push.badgeCount).toBe(0));
   });
 });
 
@@ -223,6 +282,23 @@ describe('workout service', () => {
       Date.parse(session.requestWindowEndsAt),
       -4,
     );
+  });
+
+  test('starts without waiting for Home to be refetched', async () => {
+    const {dispatch, push, server} = await launch({
+      platform: 'android',
+      routes: {[`POST /leagues/${LEAGUE_ID}/sessions`]: createSession()},
+    });
+    server.routes['GET /leagues'] = () => new Promise(() => {});
+
+    await dispatch(
+      api.endpoints.startSession.initiate({
+        leagueId: LEAGUE_ID,
+        sessionInput: {clientId: 'id'},
+      }),
+    );
+
+    expect(push.workout?.title).toBe('Workout in progress');
   });
 
   test('switches to the deadline when a selfie is requested', async () => {

@@ -10,7 +10,9 @@ import {
 } from '../../core/actions';
 import type {StartListening} from '../../core/types';
 import {api, type ServerFrame} from '../api';
+import {selectVisibleChatLeagueId} from '../chat/selectors';
 import {socketOpened} from '../sync/connectionSlice';
+import {addBadgeListener} from './badge';
 import {displayOnce, eraseDisplayed} from './display';
 import {pollNotifications, removeOutdated, setPollStart} from './poll';
 import {addRegistrationListeners} from './registration';
@@ -31,7 +33,7 @@ const isInBackground = () => AppState.currentState === 'background';
 const addDisplayListeners = (startListening: StartListening) => {
   startListening({
     actionCreator: frameReceived,
-    effect: async ({payload: frame}, {extra: {services}}) => {
+    effect: async ({payload: frame}, {getState, extra: {services}}) => {
       const isAndroid = services.platform === 'android';
       // What happens while the app is open is no news for the next poll.
       if (frame.type === 'heartbeat' && isAndroid && !isInBackground()) {
@@ -40,8 +42,12 @@ const addDisplayListeners = (startListening: StartListening) => {
       if (frame.type !== 'notification') {
         return;
       }
+      const {channel, leagueId} = frame.notification;
+      const isChatOnScreen =
+        channel === 'chat' &&
+        leagueId === selectVisibleChatLeagueId(getState());
       // In the background, iOS shows the same notification from APNs.
-      if (isInBackground() ? isAndroid : true) {
+      if (isInBackground() ? isAndroid : !isChatOnScreen) {
         await displayOnce(services, frame.notification);
       }
     },
@@ -99,5 +105,6 @@ export const addNotificationListeners = (startListening: StartListening) => {
   addRegistrationListeners(startListening);
   addDisplayListeners(startListening);
   addRemovalListeners(startListening);
+  addBadgeListener(startListening);
   addWorkoutServiceListener(startListening);
 };

@@ -12,7 +12,8 @@ import {formatRequestTitle, selectActiveSession} from './activeSession';
 /** A request at the end of the window has this long. */
 const SELFIE_WINDOW = 15 * millisecondsInMinute;
 
-const selectMe = api.endpoints.getMe.select();
+const {getHome, getMe, startSession} = api.endpoints;
+const selectMe = getMe.select();
 
 const describeWorkout = (
   session: Session,
@@ -55,14 +56,28 @@ const findRunningWorkout = (state: RootState) => {
  */
 export const addWorkoutServiceListener = (startListening: StartListening) => {
   startListening({
-    matcher: isAnyOf(api.endpoints.getHome.matchFulfilled, appResumed),
-    effect: async (_action, listener) => {
+    matcher: isAnyOf(
+      startSession.matchFulfilled,
+      getHome.matchFulfilled,
+      appResumed,
+    ),
+    effect: async (action, listener) => {
       const {dispatch, getState} = listener;
       const {platform, push} = listener.extra.services;
+      if (platform !== 'android') {
+        return;
+      }
+      // The phone may be locked before Home has been refetched.
+      if (startSession.matchFulfilled(action)) {
+        dispatch(
+          api.util.updateQueryData('getHome', undefined, home => {
+            home.activeSession ??= action.payload;
+          }),
+        );
+      }
       let workout = findRunningWorkout(getState());
       if (
         !workout ||
-        platform !== 'android' ||
         selectMe(getState()).data?.workoutNotif === false ||
         // Android refuses to start a service for an app in the background.
         AppState.currentState === 'background'
@@ -71,7 +86,7 @@ export const addWorkoutServiceListener = (startListening: StartListening) => {
       }
       listener.unsubscribe();
       // The screens' subscriptions end when the user swipes the app away.
-      const subscription = dispatch(api.endpoints.getHome.initiate());
+      const subscription = dispatch(getHome.initiate());
       try {
         while (workout) {
           const {session, remainingTime} = workout;
