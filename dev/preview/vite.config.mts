@@ -1,14 +1,18 @@
+import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {defineConfig, type ProxyOptions} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
 
 const projectDirectory = path.resolve(import.meta.dirname, '../..');
 const WORKLET_LIBRARIES = 'react-native-(keyboard-controller|zoom-toolkit)';
+const WORKLET_MARKERS = /worklet|react-native-(reanimated|gesture-handler)/;
 
 // Babel is the slow step of the build, so it skips files without worklets.
 const canHoldWorklets = (filePath: string) =>
-  filePath.startsWith(path.join(projectDirectory, 'src')) ||
-  new RegExp(WORKLET_LIBRARIES).test(filePath);
+  filePath.includes('node_modules')
+    ? new RegExp(WORKLET_LIBRARIES).test(filePath)
+    : filePath.startsWith(path.join(projectDirectory, 'src')) &&
+      WORKLET_MARKERS.test(readFileSync(filePath, 'utf8'));
 
 const proxy: Record<string, ProxyOptions> = {
   '/api/': {

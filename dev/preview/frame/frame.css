@@ -17,6 +17,7 @@ main {
 }
 
 .phone {
+  background: light-dark(#10151f, #313c50);
   overflow: hidden;
   border: 8px solid light-dark(#10151f, #313c50);
   border-radius: 52px;
