@@ -11,11 +11,11 @@
     {{with .Case}}
     <div class="column">
       <section class="card">
-        <div class="row summary">
+        <div class="row">
           <span class="emblem">{{template "icon" .TargetType}}</span>
           <h2 class="row-text">{{template "subject" .}}</h2>
-          {{template "chips" .}}
         </div>
+        {{template "chips" .}}
         <div class="item">
           {{if .GetImageID}}<img class="photo" src="/console/reports/{{.ID}}/image" alt="Reported photo">{{end}}
           {{template "text" .}}

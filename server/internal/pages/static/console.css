@@ -171,8 +171,9 @@
   gap: 8px;
 }
 .photo {
-  max-width: 100%;
-  max-height: 520px;
+  width: 100%;
+  max-height: 340px;
+  object-fit: contain;
   border-radius: 22px;
   background: var(--surface-variant);
 }
