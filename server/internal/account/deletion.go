@@ -21,7 +21,6 @@ const appleRevocations outbox.Queue[model.AppleGrant] = "apple-revocation"
 // erasureStatements run in order. Deleting an image also deletes its selfie and
 // queues its files.
 var erasureStatements = []string{
-	"UPDATE messages SET deleted = true WHERE text = '' AND image_id IN (SELECT id FROM images WHERE owner_id = @user)",
 	"DELETE FROM images WHERE owner_id = @user",
 	"DELETE FROM reactions WHERE user_id = @user",
 	"DELETE FROM blocks WHERE blocker_id = @user",

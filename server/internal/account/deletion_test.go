@@ -127,13 +127,14 @@ func TestMessagesAndCommentsStayUnderDeletedUser(t *testing.T) {
 	selfie := league.CreateSelfie()
 	league.Owner.CreateComment(selfie, "nice")
 	league.Owner.SendMessage(league, "bye")
+	league.Owner.SendImage(league)
 
 	league.Owner.DeleteAccount()
 
 	comments := apptest.Decode[api.CommentPage](league.Member.Get(fmt.Sprintf("/selfies/%s/comments", selfie.ID))).Comments
 	require.Len(t, comments, 1)
 	assert.Equal(t, api.Person{ID: league.Owner.ID, Status: "deleted"}, comments[0].Author)
-	assert.Equal(t, []string{"bye"}, apptest.ListTexts(league.Member.ListMessages(league)))
+	assert.Equal(t, []string{"bye", ""}, apptest.ListTexts(league.Member.ListMessages(league)))
 }
 
 func TestDeletionIsAnnouncedToAFormerLeague(t *testing.T) {
