@@ -59,8 +59,11 @@ func replaceInvite(write *event.LeagueWrite) error {
 func (s *Service) findInvitedLeague(ctx context.Context, lookup InviteLookup) (model.League, error) {
 	var league *model.League
 	err := s.Log.Write(ctx, func(tx *event.Transaction) (err error) {
-		// The lock keeps one user's concurrent guesses within the limit.
+		// These locks keep the concurrent guesses of one user, or one address, within the limit.
 		if _, err := tx.LockActor(lookup.UserID); err != nil {
+			return err
+		}
+		if err := tx.DB.Exec("SELECT pg_advisory_xact_lock(hashtext('invite_failures'), hashtext(?))", lookup.Address).Error; err != nil {
 			return err
 		}
 		now := model.ReadClock(s.Clock)

@@ -2,9 +2,11 @@ package league
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"sweatproof/server/api"
@@ -52,6 +54,9 @@ func (s *Service) Join(ctx context.Context, lookup InviteLookup) (uuid.UUID, err
 			return err
 		}
 		write, err := tx.LockLeague(invited.ID)
+		if errors.Is(err, gorm.ErrRecordNotFound) {
+			return errInviteInvalid // The last member has left since the look-up.
+		}
 		if err != nil || write.League.GetMember(user.ID).IsActive() {
 			return err
 		}

@@ -6,7 +6,7 @@
   <section class="card">
     <h2>In the app</h2>
     <ol class="steps">
-      <li>Tap your picture at the top of any tab, then the gear.</li>
+      <li>Tap your picture at the top of Home, then the gear.</li>
       <li>Tap <strong>Delete account</strong>.</li>
       <li>Type <strong>DELETE</strong> and confirm. It takes effect at once and can’t be undone.</li>
     </ol>
