@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
-import {defineConfig, type ProxyOptions} from 'vite';
+import {defineConfig, type PluginOption, type ProxyOptions} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
 
 const projectDirectory = path.resolve(import.meta.dirname, '../..');
@@ -13,6 +13,14 @@ const canHoldWorklets = (filePath: string) =>
     ? new RegExp(WORKLET_LIBRARIES).test(filePath)
     : filePath.startsWith(path.join(projectDirectory, 'src')) &&
       WORKLET_MARKERS.test(readFileSync(filePath, 'utf8'));
+
+// The dev server's pre-bundled libraries are already ES modules without JSX, and
+// converting them again delays the first page load.
+const CONVERSION_PLUGINS = ['treat-js-files-as-jsx', 'vite-plugin-commonjs'];
+const limitToBuild = (plugin: PluginOption): PluginOption =>
+  plugin && 'name' in plugin && CONVERSION_PLUGINS.includes(plugin.name)
+    ? {...plugin, apply: 'build'}
+    : plugin;
 
 const proxy: Record<string, ProxyOptions> = {
   '/api/': {
@@ -43,7 +51,7 @@ export default defineConfig({
           ? ['react-native-worklets/plugin']
           : [],
       }),
-    }),
+    }).map(limitToBuild),
   ],
   optimizeDeps: {
     extensions: ['.png', '.ttf'],
