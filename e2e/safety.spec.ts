@@ -7,20 +7,19 @@ import {
   pressButtons,
 } from './support/account';
 import type {ServerClient} from './support/apiClient';
+import {createChatLeague, openChat} from './support/chat';
 
 const MESSAGE_TEXT = 'Track on Saturday?';
 
 /** Maya's league, in which Jonas has written a message. */
 const createLeague = async (server: ServerClient) => {
-  const maya = await server.createUser('Maya Okafor');
-  const jonas = await server.createUser('Jonas Richter');
-  const league = await maya.createLeague({members: [jonas]});
+  const {maya, jonas, league} = await createChatLeague(server);
   await jonas.sendMessage(league, MESSAGE_TEXT);
   return {maya, jonas, league};
 };
 
-const openChat = async (page: Page) => {
-  await page.getByRole('tab', {name: 'Chat'}).click();
+const openMessage = async (page: Page) => {
+  await openChat(page);
   await expect(page.getByText(MESSAGE_TEXT)).toBeVisible();
   return page;
 };
@@ -36,7 +35,7 @@ const sendReport = async (page: Page) => {
 
 test('a removed member loses the open chat', async ({server, openPhone}) => {
   const {maya, jonas} = await createLeague(server);
-  const jonasPage = await openChat(await openPhone(jonas));
+  const jonasPage = await openMessage(await openPhone(jonas));
   const mayaPage = await openPhone(maya);
   await openMembers(mayaPage);
 
@@ -57,7 +56,7 @@ test('a removed member becomes "Former member" in the open chat', async ({
   openPhone,
 }) => {
   const {maya, jonas, league} = await createLeague(server);
-  const page = await openChat(await openPhone(maya));
+  const page = await openMessage(await openPhone(maya));
 
   await maya.send('DELETE', `/leagues/${league.id}/members/${jonas.id}`);
 
@@ -100,7 +99,7 @@ test('blocking and unblocking apply to the chat open on another phone', async ({
   openPhone,
 }) => {
   const {maya} = await createLeague(server);
-  const chatPage = await openChat(await openPhone(maya));
+  const chatPage = await openMessage(await openPhone(maya));
   const membersPage = await openPhone(maya);
   await openMembers(membersPage);
 
@@ -125,8 +124,8 @@ test('a reported message disappears for the reporter only', async ({
   openPhone,
 }) => {
   const {maya, jonas} = await createLeague(server);
-  const jonasPage = await openChat(await openPhone(jonas));
-  const mayaPage = await openChat(await openPhone(maya));
+  const jonasPage = await openMessage(await openPhone(jonas));
+  const mayaPage = await openMessage(await openPhone(maya));
 
   await longPress(mayaPage.getByText(MESSAGE_TEXT));
   await pressButtons(mayaPage, 'Report');

@@ -1,19 +1,18 @@
 import {expect, openLink, relaunchApp, test} from '../support';
 import {createApprovedSelfie, pressButtons} from '../support/account';
+import {createChatLeague, openChat} from '../support/chat';
 
 test('acceptance 10: after leaving, the league’s chat, selfies and deep links are no longer available', async ({
   server,
   openPhone,
 }) => {
-  const maya = await server.createUser('Maya Okafor');
-  const jonas = await server.createUser('Jonas Richter');
-  const league = await maya.createLeague({members: [jonas]});
+  const {maya, jonas, league} = await createChatLeague(server);
   const selfie = await createApprovedSelfie(league, maya, jonas);
   const message = await maya.sendMessage(league, 'Track on Saturday?');
   const selfieLink = `sweatproof://selfies/${selfie.id}`;
   const page = await openPhone(jonas);
   const notice = page.getByRole('heading', {name: 'No longer available'});
-  await page.getByRole('tab', {name: 'Chat'}).click();
+  await openChat(page);
   await expect(page.getByText(message.text)).toBeVisible();
   await openLink(page, selfieLink);
   await expect(

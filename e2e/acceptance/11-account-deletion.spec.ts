@@ -1,19 +1,18 @@
 import {expect, openLink, test} from '../support';
 import {createApprovedSelfie, pressButtons} from '../support/account';
+import {createChatLeague, openChat} from '../support/chat';
 
 test('acceptance 11: a deleted account’s images fail to load and its messages show "Deleted user"', async ({
   server,
   openPhone,
 }) => {
-  const maya = await server.createUser('Maya Okafor');
-  const jonas = await server.createUser('Jonas Richter');
-  const league = await maya.createLeague({members: [jonas]});
+  const {maya, jonas, league} = await createChatLeague(server);
   const selfie = await createApprovedSelfie(league, jonas, maya);
   const chatImage = await jonas.uploadChatImage(league);
   await jonas.sendMessage(league, 'New shoes', {imageId: chatImage.id});
   const mayaPage = await openPhone(maya);
   const loadedImages = mayaPage.getByTestId('loaded-image');
-  await mayaPage.getByRole('tab', {name: 'Chat'}).click();
+  await openChat(mayaPage);
   await expect(loadedImages).toHaveCount(1);
 
   const jonasPage = await openPhone(jonas);

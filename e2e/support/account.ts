@@ -1,8 +1,9 @@
 import type {Page} from '@playwright/test';
 import type {League} from '../../src/services/api/api.gen';
 import type {UserClient} from './apiClient';
+import {openTab} from './steps';
 
-/** Presses each button in turn. A string matches the start of its name. */
+/** Presses each button in turn. Each of `names` is a pattern for the start of a name. */
 export const pressButtons = async (page: Page, ...names: string[]) => {
   for (const name of names) {
     await page.getByRole('button', {name: new RegExp(`^${name}`)}).click();
@@ -10,7 +11,7 @@ export const pressButtons = async (page: Page, ...names: string[]) => {
 };
 
 export const openMembers = async (page: Page) => {
-  await page.getByRole('tab', {name: 'League'}).click();
+  await openTab(page, 'League');
   await pressButtons(page, 'Members');
 };
 

@@ -73,7 +73,7 @@ export const ProfileForm = ({
           onSubmitEditing={submitForm}
         />
         <Text variant="caption" color="onSurfaceVariant" isCentered>
-          Only people in your leagues see your name and photo.
+          Only your leagues see your name and photo.
         </Text>
       </Card>
       <DiscardGuard hasUnsavedInput={form.dirty && !form.isSubmitting} />

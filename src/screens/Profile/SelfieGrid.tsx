@@ -6,20 +6,15 @@ import {
   RemoteImage,
   Text,
   Touchable,
-  type BadgeProps,
 } from '../../components';
+import {STATE_BADGES} from '../../components/workout/labels';
 import {useOpenSelfie} from '../../hooks/useOpenSelfie';
-import type {Selfie, SessionState} from '../../services/api';
+import type {Selfie} from '../../services/api';
 import {radius, spacing, useColors} from '../../theme';
 import {formatDate} from '../../utils/time';
 
 export const COLUMN_COUNT = 3;
 const CELL_GAP = 6;
-
-const STATE_BADGES: Partial<Record<SessionState, BadgeProps>> = {
-  submitted: {label: 'In review', tone: 'warning'},
-  rejected: {label: 'Rejected', tone: 'error'},
-};
 
 export const splitIntoRows = (selfies: Selfie[]) =>
   Array.from({length: Math.ceil(selfies.length / COLUMN_COUNT)}, (_, index) =>
@@ -28,7 +23,8 @@ export const splitIntoRows = (selfies: Selfie[]) =>
 
 const SelfieCell = ({selfie}: {selfie: Selfie}) => {
   const openSelfie = useOpenSelfie();
-  const badge = STATE_BADGES[selfie.session.state];
+  const {state} = selfie.session;
+  const badge = state !== 'approved' && STATE_BADGES[state];
   const label = `Selfie from ${formatDate(selfie.capturedAt)}`;
   return (
     <Touchable
@@ -36,7 +32,7 @@ const SelfieCell = ({selfie}: {selfie: Selfie}) => {
       onPress={() => openSelfie(selfie)}
       style={styles.cell}>
       <RemoteImage path={selfie.image.thumbnailUrl} style={styles.photo} />
-      {badge && <Badge {...badge} style={styles.badge} />}
+      {badge && <Badge {...badge} icon={undefined} style={styles.badge} />}
     </Touchable>
   );
 };

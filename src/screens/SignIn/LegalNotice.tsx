@@ -17,8 +17,10 @@ export const LegalNotice = () => {
   return (
     <View>
       <Text variant="caption" color="onSurfaceVariant" isCentered>
-        Invite-only. No public feed. No face recognition. By continuing, you
-        accept the terms and the privacy policy.
+        Invite-only. No public feed. No face recognition.
+      </Text>
+      <Text variant="caption" color="onSurfaceVariant" isCentered>
+        Continuing accepts our terms and privacy policy.
       </Text>
       <View style={styles.links}>
         {LINKS.map(({link, label}) => (

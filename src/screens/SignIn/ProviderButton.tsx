@@ -10,11 +10,11 @@ interface ProviderButtonProps extends Pick<
   provider: Provider;
 }
 
-const getIcon = ({kind, issuer}: Provider): IconName => {
+const getIcon = ({kind, name}: Provider): IconName => {
   if (kind === 'apple') {
     return 'apple';
   }
-  return issuer === 'https://accounts.google.com' ? 'google' : 'login';
+  return name === 'Google' ? 'google' : 'login';
 };
 
 export const ProviderButton = ({provider, ...props}: ProviderButtonProps) => {

@@ -14,7 +14,7 @@ export const HIGHLIGHTS: ListRowProps[] = [
     tone: 'primary',
     title: 'Away weeks',
     subtitle:
-      'Off on a trip? Mark the week as away and your streak waits for you.',
+      'Off on a trip? Mark the week as away, and you keep your streak.',
   },
   {
     icon: 'calendar-check-outline',

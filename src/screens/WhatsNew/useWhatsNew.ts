@@ -7,6 +7,7 @@ import {useEffect, useState} from 'react';
 import {useAppDispatch, useAppSelector} from '../../core/hooks';
 import {useServices} from '../../core/ServicesContext';
 import {api} from '../../services/api';
+import {selectActiveSession} from '../../services/notifications/activeSession';
 
 const isNewerVersion = (version: string, otherVersion: string) =>
   version.localeCompare(otherVersion, 'en', {numeric: true}) > 0;
@@ -50,11 +51,7 @@ export const useWhatsNew = () => {
   const navigation = useNavigation();
   const isUnseen = useIsIntroUnseen();
   const isHomeFocused = useIsHomeFocused();
-  const {isSelfieRequested} = api.useGetHomeQuery(undefined, {
-    selectFromResult: ({data}) => ({
-      isSelfieRequested: data?.activeSession?.state === 'requested',
-    }),
-  });
+  const isSelfieRequested = useAppSelector(state => selectActiveSession(state)?.state === 'requested');
   const [hasRefreshed, setHasRefreshed] = useState(false);
 
   // The stored copies may predate a request, or a dismissal on another device.
