@@ -49,7 +49,7 @@ export const MemberList = ({
         </ListCard>
       )}
       <SectionTitle>
-        {`${league.name} · ${members.length} of ${league.memberLimit} spots taken`}
+        {`${members.length} of ${league.memberLimit} spots taken in ${league.name}`}
       </SectionTitle>
       <ListCard>
         {members.map(member => {

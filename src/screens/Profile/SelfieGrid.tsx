@@ -1,12 +1,7 @@
 // The selfie card in three parts, so that a list can virtualize its rows.
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  Badge,
-  RemoteImage,
-  Text,
-  Touchable,
-} from '../../components';
+import {Badge, RemoteImage, Text, Touchable} from '../../components';
 import {STATE_BADGES} from '../../components/workout/labels';
 import {useOpenSelfie} from '../../hooks/useOpenSelfie';
 import type {Selfie} from '../../services/api';

@@ -2,13 +2,12 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import {Icon, Text} from '../../components';
 import type {WeekCount} from '../../services/api';
-import {useColors} from '../../theme';
+import {useColors, type ColorName} from '../../theme';
 import {formatCount} from '../../utils/text';
 import {formatDate, formatWeek} from '../../utils/time';
 
 export const CHART_WEEK_COUNT = 12;
 const PLOT_HEIGHT = 96;
-const EMPTY_BAR_HEIGHT = 4;
 
 const describeWeek = ({week, count, goal, away}: WeekCount) =>
   [
@@ -32,15 +31,17 @@ const GoalLine = () => (
   </Svg>
 );
 
+const Bar = ({height, color}: {height: number; color: ColorName}) => (
+  <View style={[styles.bar, {height, backgroundColor: useColors()[color]}]} />
+);
+
 interface WeekColumnProps {
   weekCount: WeekCount;
   heightPerWorkout: number;
 }
 
 const WeekColumn = ({weekCount, heightPerWorkout}: WeekColumnProps) => {
-  const colors = useColors();
   const {count, goal, away} = weekCount;
-  const countedColor = count >= goal ? colors.goalMet : colors.primary;
   return (
     <View
       accessible
@@ -51,14 +52,10 @@ const WeekColumn = ({weekCount, heightPerWorkout}: WeekColumnProps) => {
         <View style={[styles.goal, {bottom: goal * heightPerWorkout - 1}]}>
           <GoalLine />
         </View>
-        <View
-          style={[
-            styles.bar,
-            {
-              height: Math.max(count * heightPerWorkout, EMPTY_BAR_HEIGHT),
-              backgroundColor: count > 0 ? countedColor : colors.outline,
-            },
-          ]}
+        <Bar height={goal * heightPerWorkout} color="surfaceVariant" />
+        <Bar
+          height={count * heightPerWorkout}
+          color={count >= goal ? 'goalMet' : 'primary'}
         />
       </View>
       <View style={styles.value}>
@@ -98,26 +95,25 @@ const Legend = ({hasAwayWeek}: {hasAwayWeek: boolean}) => (
 
 /** One bar per week, with that week's goal as a dashed line. `weeks` ends with the current one. */
 export const WeekChart = ({weeks}: {weeks: WeekCount[]}) => {
-  const colors = useColors();
   const heightPerWorkout =
     PLOT_HEIGHT / Math.max(...weeks.flatMap(({count, goal}) => [count, goal]));
   const [firstWeek] = weeks;
-  const hasAllWeeks = firstWeek && weeks.length === CHART_WEEK_COUNT;
+  if (!firstWeek) {
+    return null;
+  }
+  const firstDate = formatDate(firstWeek.week.firstDate);
 
   return (
     <View style={styles.chart}>
       <View style={styles.columns}>
         {/* The API omits the weeks before the member joined. */}
         {Array.from({length: CHART_WEEK_COUNT - weeks.length}, (_, index) => (
-          <View key={index} style={[styles.column, styles.plot]}>
-            <View
-              style={[
-                styles.bar,
-                {
-                  height: EMPTY_BAR_HEIGHT,
-                  backgroundColor: colors.surfaceVariant,
-                },
-              ]}
+          <View
+            key={index}
+            style={[styles.column, styles.plot, styles.beforeJoin]}>
+            <Bar
+              height={firstWeek.goal * heightPerWorkout}
+              color="surfaceVariant"
             />
           </View>
         ))}
@@ -130,11 +126,9 @@ export const WeekChart = ({weeks}: {weeks: WeekCount[]}) => {
         ))}
       </View>
       <View style={styles.axis}>
-        {hasAllWeeks && (
-          <Text variant="caption" color="onSurfaceVariant">
-            {formatDate(firstWeek.week.firstDate)}
-          </Text>
-        )}
+        <Text variant="caption" color="onSurfaceVariant">
+          {weeks.length < CHART_WEEK_COUNT ? `From ${firstDate}` : firstDate}
+        </Text>
         <Legend hasAwayWeek={weeks.some(({away}) => away)} />
         <Text variant="caption" color="onSurfaceVariant">
           This week
@@ -148,9 +142,10 @@ const styles = StyleSheet.create({
   chart: {gap: 6, paddingTop: 4},
   columns: {flexDirection: 'row', marginHorizontal: -3},
   column: {flex: 1},
-  plot: {height: PLOT_HEIGHT, justifyContent: 'flex-end'},
+  plot: {height: PLOT_HEIGHT},
+  beforeJoin: {opacity: 0.45},
   goal: {position: 'absolute', left: 0, right: 0},
-  bar: {marginHorizontal: 3, borderRadius: 7},
+  bar: {position: 'absolute', bottom: 0, left: 3, right: 3, borderRadius: 7},
   value: {minHeight: 24, alignItems: 'center', justifyContent: 'center'},
   axis: {
     flexDirection: 'row',

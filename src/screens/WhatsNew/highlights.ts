@@ -13,8 +13,7 @@ export const HIGHLIGHTS: ListRowProps[] = [
     icon: 'beach',
     tone: 'primary',
     title: 'Away weeks',
-    subtitle:
-      'Off on a trip? Mark the week as away, and you keep your streak.',
+    subtitle: 'Off on a trip? Mark the week as away, and you keep your streak.',
   },
   {
     icon: 'calendar-check-outline',

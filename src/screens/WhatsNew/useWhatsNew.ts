@@ -51,7 +51,9 @@ export const useWhatsNew = () => {
   const navigation = useNavigation();
   const isUnseen = useIsIntroUnseen();
   const isHomeFocused = useIsHomeFocused();
-  const isSelfieRequested = useAppSelector(state => selectActiveSession(state)?.state === 'requested');
+  const isSelfieRequested = useAppSelector(
+    state => selectActiveSession(state)?.state === 'requested',
+  );
   const [hasRefreshed, setHasRefreshed] = useState(false);
 
   // The stored copies may predate a request, or a dismissal on another device.
