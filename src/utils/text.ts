@@ -37,6 +37,13 @@ export const formatName = (person: Person | undefined) =>
   person?.displayName ??
   (person?.status === 'deleted' ? 'Deleted user' : 'Former member');
 
+export const getFirstName = (displayName: string) =>
+  displayName.split(' ')[0] ?? displayName;
+
+/** For a sentence beside the person's avatar or photo. */
+export const formatFirstName = (person: Person) =>
+  person.displayName ? getFirstName(person.displayName) : formatName(person);
+
 /** "You" for the viewer, and otherwise the person's name. */
 export const formatSubject = (person: Person, viewerId: string) =>
   person.id === viewerId ? 'You' : formatName(person);

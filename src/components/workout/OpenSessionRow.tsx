@@ -16,10 +16,6 @@ export const OpenSessionRow = ({session, showsLeague}: OpenSessionRowProps) => {
   const [requestSelfie] = api.useRequestSelfieMutation();
   const isWindowClosed = useHasPassed(session.requestWindowEndsAt);
   const name = formatName(session.member);
-  const facts = joinFacts(
-    formatKind(session.kind),
-    showsLeague && session.leagueName,
-  );
 
   const askForSelfie = async () => {
     await requestSelfie({sessionId: session.id}).unwrap();
@@ -29,10 +25,10 @@ export const OpenSessionRow = ({session, showsLeague}: OpenSessionRowProps) => {
   return (
     <ListRow
       leading={<Avatar person={session.member} />}
-      title={name}
+      title={joinFacts(name, formatKind(session.kind))}
       subtitle={
         <>
-          {facts && `${facts}\n`}
+          {showsLeague && `${session.leagueName}\n`}
           <RemainingTime
             endsAt={session.request?.deadlineAt ?? session.requestWindowEndsAt}
           />

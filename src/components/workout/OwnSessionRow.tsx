@@ -11,7 +11,7 @@ interface OwnSessionRowProps {
 
 /** The user's open or requested session. */
 export const OwnSessionRow = ({session, showsLeague}: OwnSessionRowProps) => {
-  const {label, icon} = getKindLabel(session.kind);
+  const {label, progressTitle, icon} = getKindLabel(session.kind);
   const hasEnded = useHasPassed(
     session.request?.deadlineAt ?? session.requestWindowEndsAt,
   );
@@ -32,7 +32,7 @@ export const OwnSessionRow = ({session, showsLeague}: OwnSessionRowProps) => {
     <ListRow
       icon={icon}
       tone="warning"
-      title={`${label} in progress`}
+      title={progressTitle}
       subtitle={
         <>
           {showsLeague && `${session.leagueName}\n`}

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {Button, ListRow, RemoteImage} from '..';
 import {useOpenSelfie} from '../../hooks/useOpenSelfie';
 import type {Selfie} from '../../services/api';
-import {formatName} from '../../utils/text';
+import {formatFirstName} from '../../utils/text';
 
 interface ReviewRowProps {
   selfie: Selfie;
@@ -12,7 +12,7 @@ interface ReviewRowProps {
 /** A selfie that awaits the user's review. */
 export const ReviewRow = ({selfie, subtitle}: ReviewRowProps) => {
   const openSelfie = useOpenSelfie();
-  const name = formatName(selfie.session.member);
+  const name = formatFirstName(selfie.session.member);
   return (
     <ListRow
       leading={

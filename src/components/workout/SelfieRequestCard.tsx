@@ -5,7 +5,7 @@ import {useAppDispatch, useAppSelector} from '../../core/hooks';
 import {useHasPassed} from '../../hooks/useHasPassed';
 import {api, type SelfieRequest, type Session} from '../../services/api';
 import {radius, spacing, useColors} from '../../theme';
-import {formatName} from '../../utils/text';
+import {formatFirstName} from '../../utils/text';
 import {formatTime} from '../../utils/time';
 
 interface SelfieRequestCardProps {
@@ -48,7 +48,7 @@ export const SelfieRequestCard = ({
         <View style={styles.text}>
           <Text role="heading" variant="title" color="onDark">
             {request.requester
-              ? `${formatName(request.requester)} wants proof`
+              ? `${formatFirstName(request.requester)} wants proof`
               : 'Time for a selfie'}
           </Text>
           <Text variant="caption" color="onDark">

@@ -5,23 +5,59 @@ interface KindLabel {
   label: string;
   /** Completes "Jonas started …". */
   phrase: string;
+  progressTitle: string;
   icon: IconName;
 }
 
 export const WORKOUT_KINDS: Record<WorkoutKind, KindLabel> = {
-  gym: {label: 'Gym', phrase: 'a gym workout', icon: 'dumbbell'},
-  run: {label: 'Run', phrase: 'a run', icon: 'run'},
-  ride: {label: 'Ride', phrase: 'a ride', icon: 'bike'},
-  swim: {label: 'Swim', phrase: 'a swim', icon: 'swim'},
-  class: {label: 'Class', phrase: 'a class', icon: 'yoga'},
-  sport: {label: 'Sport', phrase: 'a sports session', icon: 'soccer'},
-  other: {label: 'Other', phrase: 'a workout', icon: 'heart-pulse'},
+  gym: {
+    label: 'Gym',
+    phrase: 'a gym workout',
+    progressTitle: 'At the gym',
+    icon: 'dumbbell',
+  },
+  run: {
+    label: 'Run',
+    phrase: 'a run',
+    progressTitle: 'Run in progress',
+    icon: 'run',
+  },
+  ride: {
+    label: 'Ride',
+    phrase: 'a ride',
+    progressTitle: 'Ride in progress',
+    icon: 'bike',
+  },
+  swim: {
+    label: 'Swim',
+    phrase: 'a swim',
+    progressTitle: 'Swim in progress',
+    icon: 'swim',
+  },
+  class: {
+    label: 'Class',
+    phrase: 'a class',
+    progressTitle: 'Class in progress',
+    icon: 'yoga',
+  },
+  sport: {
+    label: 'Sport',
+    phrase: 'a sports session',
+    progressTitle: 'Playing sport',
+    icon: 'soccer',
+  },
+  other: {
+    label: 'Other',
+    phrase: 'a workout',
+    progressTitle: 'Workout in progress',
+    icon: 'heart-pulse',
+  },
 };
 
 export const getKindLabel = (kind: WorkoutKind | undefined): KindLabel =>
   kind && kind !== 'other'
     ? WORKOUT_KINDS[kind]
-    : {label: 'Workout', phrase: 'a workout', icon: 'run'};
+    : {...WORKOUT_KINDS.other, label: 'Workout', icon: 'run'};
 
 /** The kind to show beside other facts; false when there is none worth naming. */
 export const formatKind = (kind: WorkoutKind | undefined) =>

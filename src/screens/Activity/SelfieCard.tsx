@@ -60,7 +60,7 @@ export const SelfieCard = ({selfie}: {selfie: Selfie}) => {
 const styles = StyleSheet.create({
   card: {gap: 0, marginBottom: spacing.gap, padding: 8, paddingTop: 4},
   inset: {paddingHorizontal: 8},
-  photo: {aspectRatio: 5 / 4, borderRadius: radius.photo},
+  photo: {aspectRatio: 9 / 8, borderRadius: radius.photo},
   comments: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,12 +10,13 @@ import {
   Skeleton,
 } from '../../components';
 import {api} from '../../services/api';
+import {getFirstName} from '../../utils/text';
 import {LeagueOverview} from './LeagueOverview';
 import {Welcome} from './Welcome';
 
 export const HomeContainer = () => {
   const homeQuery = api.useGetHomeQuery();
-  const firstName = api.useGetMeQuery().data?.displayName.split(' ')[0] ?? '';
+  const firstName = getFirstName(api.useGetMeQuery().data?.displayName ?? '');
   return (
     <Screen
       header={

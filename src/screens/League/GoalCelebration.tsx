@@ -1,6 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -13,7 +18,6 @@ import {useAppDispatch, useAppSelector} from '../../core/hooks';
 import {useServices} from '../../core/ServicesContext';
 import {goalCelebrated} from '../../services/session/preferencesSlice';
 import {useColors, type ColorName} from '../../theme';
-import {showToast} from '../../utils/toast';
 
 const PIECE_COLORS: ColorName[] = [
   'ringCounted',
@@ -99,7 +103,7 @@ export const GoalCelebration = ({
     if (isFocused && !wasCelebrated) {
       dispatch(goalCelebrated({leagueId, weekKey}));
       playHaptic('success');
-      showToast('success', 'You met this week’s goal!');
+      AccessibilityInfo.announceForAccessibility('You met this week’s goal!');
       setHasStarted(true);
     }
   }, [dispatch, playHaptic, isFocused, wasCelebrated, leagueId, weekKey]);

@@ -51,6 +51,7 @@ const StartForm = ({
             label={WORKOUT_KINDS[kind].label}
             icon={WORKOUT_KINDS[kind].icon}
             isSelected={kind === selectedKind}
+            style={styles.kind}
             onPress={() =>
               dispatch(workoutKindChosen(kind === selectedKind ? null : kind))
             }
@@ -75,13 +76,26 @@ const StartForm = ({
   );
 };
 
-const explainBlocker = ({startBlockedReason, activeSession}: Dashboard) =>
-  startBlockedReason === 'goal_met'
-    ? 'Goal met! Extra workouts are off in this league.'
-    : `You have a workout in progress in ${activeSession?.leagueName}.`;
+const getCaption = ({
+  startBlockedReason,
+  activeSession,
+  progress,
+}: Dashboard) => {
+  switch (startBlockedReason) {
+    case 'session_active':
+      return `You have a workout in progress in ${activeSession?.leagueName}.`;
+    case 'goal_met':
+      return 'Goal met! Extra workouts are off in this league.';
+    default:
+      return progress.goalMet
+        ? 'Goal met! Anything more counts as extra.'
+        : null;
+  }
+};
 
 export const StartWorkout = ({dashboard}: {dashboard: Dashboard}) => {
   const [isConfirming, setIsConfirming] = useState(false);
+  const caption = getCaption(dashboard);
   const close = () => setIsConfirming(false);
   return (
     <>
@@ -91,9 +105,9 @@ export const StartWorkout = ({dashboard}: {dashboard: Dashboard}) => {
         isDisabled={!dashboard.canStart}
         onPress={() => setIsConfirming(true)}
       />
-      {!dashboard.canStart && (
+      {caption && (
         <Text variant="caption" color="onSurfaceVariant" isCentered>
-          {explainBlocker(dashboard)}
+          {caption}
         </Text>
       )}
       <Sheet
@@ -111,5 +125,6 @@ export const StartWorkout = ({dashboard}: {dashboard: Dashboard}) => {
 };
 
 const styles = StyleSheet.create({
-  kinds: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  kinds: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  kind: {flexGrow: 1, paddingHorizontal: 10},
 });

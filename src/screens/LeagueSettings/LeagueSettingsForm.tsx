@@ -66,7 +66,7 @@ export const LeagueSettingsForm = ({league}: {league: League}) => {
         </Card>
         <LeagueFields />
         <Text variant="caption" color="onSurfaceVariant" isCentered>
-          A new goal applies from this week. Past weeks keep theirs.
+          A new goal applies from this week on.
         </Text>
         <ListCard>
           <ListRow

@@ -46,7 +46,7 @@ export const PreviewStep = ({
       }
       caption={
         selfie.isSubmitted
-          ? 'Your photo is saved. Keep Sweatproof open until it’s sent.'
+          ? 'Keep Sweatproof open until it’s sent'
           : `Only ${leagueName} will see this`
       }
       controls={

@@ -11,7 +11,7 @@ import type {ReportTarget} from '../../components/safety/ReportSheet';
 import {useUserId} from '../../hooks/useUserId';
 import type {RootScreenProps} from '../../navigation/routes';
 import {api, type Selfie} from '../../services/api';
-import {formatName} from '../../utils/text';
+import {formatFirstName} from '../../utils/text';
 import {CommentList} from './CommentList';
 import {ItemMenu} from './ItemMenu';
 import {SelfieSummary} from './SelfieSummary';
@@ -22,7 +22,7 @@ const formatTitle = (selfie: Selfie | undefined, viewerId: string) => {
   }
   return selfie.userId === viewerId
     ? 'Your selfie'
-    : `${formatName(selfie.session.member)}’s selfie`;
+    : `${formatFirstName(selfie.session.member)}’s selfie`;
 };
 
 export const SelfieDetailContainer = ({
