@@ -1,6 +1,11 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
-import {defineConfig, type PluginOption, type ProxyOptions} from 'vite';
+import {
+  defineConfig,
+  type PluginOption,
+  type Plugin,
+  type ProxyOptions,
+} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
 
 const projectDirectory = path.resolve(import.meta.dirname, '../..');
@@ -37,10 +42,24 @@ const proxy: Record<string, ProxyOptions> = {
   },
 };
 
+// In a build, `require('icon.png')` yields a module where Metro yields the image.
+const unwrapRequiredImages: Plugin = {
+  name: 'unwrap-required-images',
+  apply: 'build',
+  transform: (code, id) =>
+    id.includes('rn-emoji-keyboard')
+      ? {
+          code: code.replace(/require\('[^']+\.png'\)/g, '$&.default'),
+          map: null,
+        }
+      : null,
+};
+
 export default defineConfig({
   root: import.meta.dirname,
   clearScreen: false,
   plugins: [
+    unwrapRequiredImages,
     rnw({
       // The default skips the dev server's pre-bundled copies in .vite/deps.
       exclude: new RegExp(

@@ -8,9 +8,15 @@ export type Instant = string | number;
 const toDate = (instant: Instant) =>
   typeof instant === 'string' ? parseISO(instant) : new Date(instant);
 
-const createFormatter =
-  (options: Intl.DateTimeFormatOptions) => (instant: Instant) =>
-    new Intl.DateTimeFormat(undefined, options).format(toDate(instant));
+/** Creating a format is slow on Hermes, so it is reused until the device's UTC offset changes. */
+const createFormatter = (options: Intl.DateTimeFormatOptions) => {
+  const formatsByOffset: Record<number, Intl.DateTimeFormat> = {};
+  return (instant: Instant) => {
+    const offset = new Date().getTimezoneOffset();
+    formatsByOffset[offset] ??= new Intl.DateTimeFormat(undefined, options);
+    return formatsByOffset[offset].format(toDate(instant));
+  };
+};
 
 export const formatTime = createFormatter({hour: 'numeric', minute: '2-digit'});
 export const formatDate = createFormatter({month: 'short', day: 'numeric'});
