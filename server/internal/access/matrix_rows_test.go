@@ -27,6 +27,8 @@ type row struct {
 	// path replaces the contract's path, and query follows either.
 	path, query string
 	buildBody   func(f *fixture) any
+	// invalidatesFixture marks a call whose success would make later rows fail.
+	invalidatesFixture bool
 }
 
 func useBody(body any) func(*fixture) any {
@@ -42,10 +44,10 @@ var rows = []row{
 	{operationID: "signIn", rule: everyone, buildBody: func(f *fixture) any { return f.league.Server.Issuer.NewSignInInput("newcomer") }},
 
 	{operationID: "renewToken", rule: signedIn},
-	{operationID: "signOut", rule: signedIn},
+	{operationID: "signOut", rule: signedIn, invalidatesFixture: true},
 	{operationID: "getMe", rule: signedIn},
 	{operationID: "updateMe", rule: signedIn, buildBody: useBody(api.UserUpdate{DisplayName: new("Renamed")})},
-	{operationID: "deleteMe", rule: signedIn},
+	{operationID: "deleteMe", rule: signedIn, invalidatesFixture: true},
 	{operationID: "setAvatar", rule: signedIn, buildBody: useBody(apptest.Form{Image: photo})},
 	{operationID: "deleteAvatar", rule: signedIn},
 	{operationID: "listBlocks", rule: signedIn},
@@ -100,10 +102,10 @@ var rows = []row{
 	{operationID: "createReport", rule: membersOnly, buildBody: func(f *fixture) any {
 		return api.ReportInput{LeagueID: f.league.ID, TargetType: "message", TargetID: f.friendMessage.ID, Reason: "spam"}
 	}},
-	{operationID: "leaveLeague", rule: membersOnly},
+	{operationID: "leaveLeague", rule: membersOnly, invalidatesFixture: true},
 
 	{operationID: "updateLeague", rule: ownerOnly, buildBody: useBody(api.LeagueUpdate{WeeklyGoal: new(5)})},
 	{operationID: "regenerateInvite", rule: ownerOnly},
-	{operationID: "removeMember", rule: ownerOnly},
+	{operationID: "removeMember", rule: ownerOnly, invalidatesFixture: true},
 	{operationID: "transferOwnership", rule: ownerOnly, buildBody: func(f *fixture) any { return api.OwnerInput{UserID: f.friend.ID} }},
 }

@@ -96,7 +96,7 @@ func TestPermittedCallSucceeds(t *testing.T) {
 			response := f.call(r)
 
 			assert.Contains(t, []int{101, 200, 201, 204}, response.Status, "%s: %s", r.operationID, response.Body)
-			if listRoutes()[r.operationID].method != http.MethodGet {
+			if r.invalidatesFixture {
 				f = nil
 			}
 		}
