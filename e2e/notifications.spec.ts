@@ -131,6 +131,7 @@ test('an invite link waits for sign-in and profile setup', async ({
   });
 
   await signInThroughIssuer(page, 'Alex Rivera');
+  await page.getByLabel('Display name').fill('Alex');
   await page.getByRole('button', {name: 'Continue'}).click();
 
   await expect(page.getByLabel('Invite code')).toHaveValue(league.inviteCode!);

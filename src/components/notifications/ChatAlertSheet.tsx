@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useAppDispatch} from '../../core/hooks';
 import type {ChatAlertMode, League} from '../../services/api';
 import {setChatAlertMode} from '../../services/notifications/chatAlertMode';
@@ -40,7 +40,7 @@ export const ChatAlertSheet = ({league, onClose}: ChatAlertSheetProps) => {
   const dispatch = useAppDispatch();
   return (
     <Sheet isOpen={league !== null} onClose={onClose} title="Chat alerts">
-      <Text color="onSurfaceVariant" style={styles.description}>
+      <Text variant="caption" color="onSurfaceVariant">
         For {league?.name}. Selfie requests aren’t affected.
       </Text>
       <View role="radiogroup">
@@ -60,5 +60,3 @@ export const ChatAlertSheet = ({league, onClose}: ChatAlertSheetProps) => {
     </Sheet>
   );
 };
-
-const styles = StyleSheet.create({description: {marginBottom: -4}});

@@ -147,6 +147,7 @@ describe('display', () => {
     const {emitFrame, push} = await launch();
     const other = createNotification({id: 'other'});
     await openTab('Chat');
+    await screen.findByPlaceholderText('Message');
 
     await emitFrame(NOTIFICATION_FRAME);
     await emitFrame({type: 'notification', notification: other});
