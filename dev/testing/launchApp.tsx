@@ -1,5 +1,11 @@
-import {afterEach} from '@jest/globals';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {afterEach, beforeEach} from '@jest/globals';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import {App} from '../../src/App';
 import {sessionEnded} from '../../src/core/actions';
 import {getStore} from '../../src/core/store';
@@ -14,6 +20,12 @@ interface LaunchOptions {
   services?: Partial<PlatformServices>;
   isSignedIn?: boolean;
 }
+
+// These tests wait for real HTTP responses, whose updates no `act` call can enclose.
+configure({asyncUtilTimeout: 20_000});
+beforeEach(() => {
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
+});
 
 const cleanups: (() => unknown)[] = [];
 
