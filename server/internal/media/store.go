@@ -11,7 +11,6 @@ import (
 	"github.com/jonboulle/clockwork"
 	"gocloud.dev/blob"
 	_ "gocloud.dev/blob/fileblob" // Registers file:// for STORAGE_URL.
-	_ "gocloud.dev/blob/s3blob"   // Registers s3:// for STORAGE_URL.
 	"gocloud.dev/gcerrors"
 	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
