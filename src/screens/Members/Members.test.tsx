@@ -50,6 +50,19 @@ test('lists each member with their streak and status', async () => {
   expect(queryButton('Jonas, No streak, Away')).toBeOnTheScreen();
 });
 
+test('leaves out former members', async () => {
+  const members = [MAYA, {id: JONAS.id, status: 'former'}].map(person => ({
+    person,
+    role: 'member',
+    joinedAt: '2026-06-01T08:00:00Z',
+  }));
+
+  await launchMembers({routes: {[`GET ${LEAGUE_PATH}/members`]: {members}}});
+
+  expect(await screen.findByText(/^1 of 20 spots taken/)).toBeOnTheScreen();
+  expect(queryButton(/Former member/)).toBeNull();
+});
+
 test('offers no menu on the viewer’s own row', async () => {
   await launchMembers();
 

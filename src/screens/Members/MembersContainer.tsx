@@ -22,7 +22,9 @@ export const MembersContainer = ({route}: RootScreenProps<'Members'>) => {
             {({members}) => (
               <MemberList
                 dashboard={dashboard}
-                members={members}
+                members={members.filter(
+                  ({person}) => person.status === 'active',
+                )}
                 onRefresh={refresh}
               />
             )}

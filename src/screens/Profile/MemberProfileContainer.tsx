@@ -26,7 +26,7 @@ export const MemberProfileContainer = ({
   const league = api.useGetDashboardQuery({leagueId}).data?.league;
   const membersQuery = api.useListMembersQuery({leagueId});
   const member = getAvailableData(membersQuery)?.members.find(
-    ({person}) => person.id === userId,
+    ({person}) => person.id === userId && person.status === 'active',
   );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const skeleton = <Skeleton shapes={['medallion', 80, 250]} />;
