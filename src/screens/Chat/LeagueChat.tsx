@@ -41,7 +41,7 @@ const Conversation = ({
   const {jumpToMessage, jumpToLatest} = position;
 
   const entries = useAppSelector(state => state.outbox.entries);
-  const {messages, newerCursor} = messageWindow;
+  const {messages, olderCursor, newerCursor} = messageWindow;
   const rows = useMemo(
     () =>
       buildRows(
@@ -104,7 +104,7 @@ const Conversation = ({
         // The tab bar covers this much of the view's bottom.
         keyboardVerticalOffset={-radius.bar}
         style={styles.fill}>
-        {rows.length === 0 && messageWindow.olderCursor === null ? (
+        {rows.length === 0 && olderCursor === null && newerCursor === null ? (
           <StateView
             icon="chat-outline"
             title="No messages yet"

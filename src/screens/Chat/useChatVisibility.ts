@@ -1,15 +1,8 @@
 import {useIsFocused, useNavigationState} from '@react-navigation/native';
-import {useEffect, useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
+import {useEffect} from 'react';
 import {useAppDispatch} from '../../core/hooks';
+import {useIsForeground} from '../../hooks/useIsForeground';
 import {chatHidden, chatShown} from '../../services/chat/chatStatusSlice';
-
-const subscribeToAppState = (onChange: () => void) => {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-};
-
-const isAppInForeground = () => AppState.currentState !== 'background';
 
 /**
  * Tells the store which chat is on screen. `isOpen` stays true while another
@@ -17,14 +10,12 @@ const isAppInForeground = () => AppState.currentState !== 'background';
  */
 export const useChatVisibility = (leagueId: string) => {
   const dispatch = useAppDispatch();
-  const isInForeground = useSyncExternalStore(
-    subscribeToAppState,
-    isAppInForeground,
-  );
+  const isInForeground = useIsForeground();
   const isSelectedTab = useNavigationState(
     state => state.routes[state.index]?.name === 'Chat',
   );
-  const isOnScreen = useIsFocused() && isInForeground;
+  const isOpen = isSelectedTab && isInForeground;
+  const isOnScreen = useIsFocused() && isOpen;
 
   useEffect(() => {
     if (isOnScreen) {
@@ -35,5 +26,5 @@ export const useChatVisibility = (leagueId: string) => {
     }
   }, [dispatch, isOnScreen, leagueId]);
 
-  return {isOpen: isSelectedTab && isInForeground, isOnScreen};
+  return {isOpen, isOnScreen};
 };

@@ -8,7 +8,7 @@ export const findReactionKey = (reactions: Reactions, emoji: string) =>
     key => removeSelectors(key) === removeSelectors(emoji),
   ) ?? emoji;
 
-/** The server's reactions with the user's unconfirmed changes. */
+/** The server's reactions with the user's unconfirmed changes, the most frequent first. */
 export const applyPendingReactions = (
   reactions: Reactions,
   pending: Record<string, boolean> | undefined,
@@ -21,7 +21,13 @@ export const applyPendingReactions = (
     result[key] = isAdded ? [...otherIds, userId] : otherIds;
   });
   return Object.fromEntries(
-    Object.entries(result).filter(([, userIds]) => userIds.length > 0),
+    Object.entries(result)
+      .filter(([, userIds]) => userIds.length > 0)
+      .sort(
+        ([firstEmoji, firstIds], [secondEmoji, secondIds]) =>
+          secondIds.length - firstIds.length ||
+          (firstEmoji < secondEmoji ? -1 : 1),
+      ),
   );
 };
 

@@ -14,6 +14,7 @@ import {
 import {
   StyleSheet,
   View,
+  type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
@@ -33,7 +34,7 @@ import type {ListPosition} from './useListPosition';
 /** The next page loads when at most this many messages remain beyond the screen. */
 const PREFETCH_COUNT = 15;
 /** Within this fraction of its height from the end, the list follows new messages. */
-const FOLLOW_THRESHOLD = 0.15;
+const FOLLOW_THRESHOLD = 0.25;
 /** The fraction of its height from the end at which "Jump to latest" appears. */
 const LATEST_BUTTON_THRESHOLD = 0.5;
 /** Shows the end of what precedes the row at which the list starts. */
@@ -78,6 +79,9 @@ export const MessageList = ({
     messages.findIndex(({id}) => id === startMessageId),
   );
 
+  const isFollowingRef = useRef(true);
+  const heightRef = useRef(0);
+
   useImperativeHandle(ref, () => ({
     scrollToEnd: () => listRef.current?.scrollToEnd({animated: isAnimated}),
   }));
@@ -108,7 +112,17 @@ export const MessageList = ({
   }: NativeSyntheticEvent<NativeScrollEvent>) => {
     const {height} = layoutMeasurement;
     const distance = contentSize.height - contentOffset.y - height;
+    isFollowingRef.current = distance <= height * FOLLOW_THRESHOLD;
     setIsFarFromEnd(distance > height * LATEST_BUTTON_THRESHOLD);
+  };
+
+  // Keeps the last message above the keyboard and a growing composer.
+  const followResize = ({nativeEvent: {layout}}: LayoutChangeEvent) => {
+    const hasShrunk = layout.height > 0 && layout.height < heightRef.current;
+    heightRef.current = layout.height;
+    if (hasShrunk && isFollowingRef.current) {
+      listRef.current?.scrollToEnd({animated: false});
+    }
   };
 
   const firstUnreadId = divider?.messageId;
@@ -129,7 +143,7 @@ export const MessageList = ({
   );
 
   return (
-    <View style={styles.fill}>
+    <View onLayout={followResize} style={styles.fill}>
       <FlashList
         ref={listRef}
         testID="message-list"

@@ -27,7 +27,7 @@ const UploadProgress = ({entry}: {entry: OutboxEntry}) => {
   const fraction = useAppSelector(state =>
     state.connection.isOffline || entry.error
       ? undefined
-      : state.chatStatus.uploadFractions[entry.clientId],
+      : (state.chatStatus.uploadFractions[entry.clientId] ?? 0),
   );
   return (
     fraction !== undefined && (

@@ -61,6 +61,11 @@ const styles = StyleSheet.create({
   // The keyboard has its own side padding, and the clipping removes its shadow.
   picker: {marginHorizontal: -16, overflow: 'hidden'},
   keyboard: {borderRadius: 0, elevation: 0},
-  searchBar: {marginTop: 0, borderWidth: 0, borderRadius: radius.pill},
+  searchBar: {
+    marginTop: 0,
+    marginRight: 0,
+    borderWidth: 0,
+    borderRadius: radius.pill,
+  },
   searchText: {fontFamily: fonts.regular, minHeight: 44, paddingLeft: 18},
 });

@@ -5,6 +5,7 @@ import {
   Icon,
   IconButton,
   ListRow,
+  RemoteImage,
   Text,
   Touchable,
 } from '../../../components';
@@ -37,12 +38,20 @@ export const MessageMenu = ({message, onClose}: MessageMenuProps) => {
   return (
     <>
       <View style={[styles.preview, {backgroundColor: colors.surfaceVariant}]}>
-        <Text variant="caption" color="onSurfaceVariant">
-          {formatSubject(sender, userId)} · {formatTime(message.createdAt)}
-        </Text>
-        <Text numberOfLines={3}>
-          {describeQuote(createQuote(message), getPerson)}
-        </Text>
+        {message.image && (
+          <RemoteImage
+            path={message.image.thumbnailUrl}
+            style={styles.thumbnail}
+          />
+        )}
+        <View style={styles.previewText}>
+          <Text variant="caption" color="onSurfaceVariant">
+            {formatSubject(sender, userId)} · {formatTime(message.createdAt)}
+          </Text>
+          <Text numberOfLines={3}>
+            {describeQuote(createQuote(message), getPerson)}
+          </Text>
+        </View>
       </View>
       {reactionCount > 0 && (
         <Touchable
@@ -132,6 +141,9 @@ export const MessageMenu = ({message, onClose}: MessageMenuProps) => {
 
 const styles = StyleSheet.create({
   preview: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
     alignSelf: 'flex-start',
     maxWidth: '100%',
     paddingHorizontal: 14,
@@ -139,6 +151,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.bubble,
     borderBottomLeftRadius: 6,
   },
+  previewText: {flexShrink: 1},
+  thumbnail: {width: 44, height: 44, marginLeft: -5, borderRadius: 12},
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -61,7 +61,7 @@ export const MessageSheets = ({sheet, onClose}: MessageSheetsProps) => {
         isOpen={entry !== undefined}
         icon="trash-can-outline"
         title="Delete this message?"
-        message="It hasn’t been sent, so what you wrote will be lost."
+        message="It hasn’t been sent yet, and it can’t be brought back."
         confirmLabel="Delete message"
         isDestructive
         onConfirm={() => entry && dispatch(messageDiscarded(entry.clientId))}
