@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import {expect, longPress, test, type ServerClient} from '../support';
 import {
   addReaction,
-  createChatLeague,
+  attachPhoto,
   getChatTab,
   getComposer,
   getMessage,
@@ -11,6 +11,7 @@ import {
   sendNotes,
   sendText,
 } from '../support/chat';
+import {createPair, getButton} from '../support/steps';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh';
 const LONG_TEXT =
@@ -19,24 +20,17 @@ const LONG_TEXT =
     .slice(0, 2000);
 
 const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true}).last().click();
+  getButton(page, name).last().click();
 
 const closeSheet = async (page: Page) => {
   await page.mouse.click(160, 10);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 };
 
-const attachPhoto = async (page: Page, server: ServerClient) => {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add a photo');
-  await (await fileChooser).setFiles(await server.getSamplePhoto());
-  await expect(page.getByRole('button', {name: 'Remove photo'})).toBeVisible();
-};
-
 const createConversation = async (server: ServerClient) => {
-  const {maya, jonas, league} = await createChatLeague(server);
-  const priya = await server.createUser('Priya Nair');
-  const theo = await server.createUser('Theo Adams');
+  const {maya, jonas, league} = await createPair(server);
+  const priya = await server.createUser('Priya');
+  const theo = await server.createUser('Theo');
   await priya.joinLeague(league);
   await theo.joinLeague(league);
   const image = await priya.uploadChatImage(league);
@@ -95,7 +89,7 @@ test('the composer', async ({server, openPhone, captureScreen}) => {
   await getComposer(page).fill('Count me in @');
   await captureScreen(page, 'chat-mention');
 
-  await pressButton(page, 'Mention Theo Adams');
+  await pressButton(page, 'Mention Theo');
   await longPress(getMessage(page, 'anyone?'));
   await pressButton(page, 'Reply');
   await attachPhoto(page, server);
@@ -122,7 +116,7 @@ test('unsent messages', async ({server, openPhone, captureScreen}) => {
   );
   await attachPhoto(page, server);
   await sendText(page, 'New shoes');
-  await expect(page.getByRole('button', {name: 'Retry'})).toBeInViewport();
+  await expect(getButton(page, 'Retry')).toBeInViewport();
   await captureScreen(page, 'chat-failed');
 
   await pressButton(page, 'Delete');
@@ -141,7 +135,7 @@ test('unsent messages', async ({server, openPhone, captureScreen}) => {
 });
 
 test('kinds of message', async ({server, openPhone, captureScreen}) => {
-  const {maya, jonas, league} = await createChatLeague(server);
+  const {maya, jonas, league} = await createPair(server);
   const member = await server.createUser(LONG_NAME);
   const deletedUser = await server.createUser('Lena Fischer');
   await member.joinLeague(league);
@@ -176,11 +170,11 @@ test('kinds of message', async ({server, openPhone, captureScreen}) => {
 });
 
 test('many unread messages', async ({server, openPhone, captureScreen}) => {
-  const {maya, jonas, league} = await createChatLeague(server);
+  const {maya, jonas, league} = await createPair(server);
   const notes = await sendNotes(server, jonas, league, 60);
   await markRead(maya, notes[19]!);
   const page = await openChat(await openPhone(maya));
-  await expect(page.getByRole('button', {name: /^Jump to/})).toBeVisible();
+  await expect(getButton(page, /^Jump to/)).toBeVisible();
   await captureScreen(page, 'chat-unread');
 });
 
@@ -200,7 +194,7 @@ test('no messages', async ({server, openPhone, captureScreen}) => {
   await captureScreen(page, 'chat-loading');
 
   failRequests();
-  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'chat-error');
 
   await page.unroute(messagesUrl);

@@ -1,13 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import type {League, Message} from '../../src/services/api/api.gen';
 import type {ServerClient, UserClient} from './apiClient';
-
-/** Maya's league "Dawn Patrol", with Jonas in it. */
-export const createChatLeague = async (server: ServerClient) => {
-  const maya = await server.createUser('Maya Okafor');
-  const jonas = await server.createUser('Jonas Richter');
-  return {maya, jonas, league: await maya.createLeague({members: [jonas]})};
-};
+import {getButton} from './steps';
 
 export const getComposer = (page: Page) =>
   page.getByRole('textbox', {name: 'Message'});
@@ -27,7 +21,7 @@ export const getMessage = (page: Page, text: string) =>
 
 export const sendText = async (page: Page, text: string) => {
   await getComposer(page).fill(text);
-  await page.getByRole('button', {name: 'Send', exact: true}).click();
+  await getButton(page, 'Send').click();
 };
 
 export const addReaction = (user: UserClient, {id}: Message, emoji: string) =>
@@ -51,4 +45,11 @@ export const sendNotes = async (
     messages.push(await user.sendMessage(league, `Note ${number}`));
   }
   return messages;
+};
+
+export const attachPhoto = async (page: Page, server: ServerClient) => {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Add a photo').click();
+  await (await fileChooser).setFiles(await server.getSamplePhoto());
+  await expect(getButton(page, 'Remove photo')).toBeVisible();
 };

@@ -11,13 +11,7 @@ import {
   useState,
   type Ref,
 } from 'react';
-import {
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useAppDispatch} from '../../../core/hooks';
 import {messageSeen} from '../../../services/chat/chatSlice';
@@ -29,14 +23,13 @@ import {MessageRow} from '../message/MessageRow';
 import {LatestButton} from './LatestButton';
 import {PageLoader} from './PageLoader';
 import {isSent, type Row} from './rows';
+import {useEndTracking} from './useEndTracking';
 import type {ListPosition} from './useListPosition';
 
 /** The next page loads when at most this many messages remain beyond the screen. */
 const PREFETCH_COUNT = 15;
 /** Within this fraction of its height from the end, the list follows new messages. */
-const FOLLOW_THRESHOLD = 0.25;
-/** The fraction of its height from the end at which "Jump to latest" appears. */
-const LATEST_BUTTON_THRESHOLD = 0.5;
+const FOLLOW_THRESHOLD = 0.15;
 /** Shows the end of what precedes the row at which the list starts. */
 const START_PARAMS = {viewOffset: -(radius.bar + 72)};
 const VIEWABILITY_CONFIG = {minimumViewTime: 100};
@@ -73,18 +66,17 @@ export const MessageList = ({
   const {leagueId} = useChat();
   const isAnimated = !useReducedMotion();
   const listRef = useRef<FlashListRef<Row>>(null);
-  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const [visibleRange, setVisibleRange] = useState({first: Infinity, last: 0});
   const [startIndex] = useState(() =>
     messages.findIndex(({id}) => id === startMessageId),
   );
 
-  const isFollowingRef = useRef(true);
-  const heightRef = useRef(0);
-
-  useImperativeHandle(ref, () => ({
-    scrollToEnd: () => listRef.current?.scrollToEnd({animated: isAnimated}),
-  }));
+  const scrollToEnd = (isAnimationRequested: boolean) =>
+    listRef.current?.scrollToEnd({
+      animated: isAnimated && isAnimationRequested,
+    });
+  const endTracking = useEndTracking(newerCursor === null, scrollToEnd);
+  useImperativeHandle(ref, () => ({scrollToEnd: () => scrollToEnd(true)}));
 
   useEffect(() => {
     if (isReading && visibleRange.last > 0) {
@@ -107,24 +99,6 @@ export const MessageList = ({
     [],
   );
 
-  const trackDistanceFromEnd = ({
-    nativeEvent: {contentOffset, contentSize, layoutMeasurement},
-  }: NativeSyntheticEvent<NativeScrollEvent>) => {
-    const {height} = layoutMeasurement;
-    const distance = contentSize.height - contentOffset.y - height;
-    isFollowingRef.current = distance <= height * FOLLOW_THRESHOLD;
-    setIsFarFromEnd(distance > height * LATEST_BUTTON_THRESHOLD);
-  };
-
-  // Keeps the last message above the keyboard and a growing composer.
-  const followResize = ({nativeEvent: {layout}}: LayoutChangeEvent) => {
-    const hasShrunk = layout.height > 0 && layout.height < heightRef.current;
-    heightRef.current = layout.height;
-    if (hasShrunk && isFollowingRef.current) {
-      listRef.current?.scrollToEnd({animated: false});
-    }
-  };
-
   const firstUnreadId = divider?.messageId;
   const unreadCount = divider?.count;
   const renderRow = useCallback(
@@ -143,7 +117,7 @@ export const MessageList = ({
   );
 
   return (
-    <View onLayout={followResize} style={styles.fill}>
+    <View onLayout={endTracking.onLayout} style={styles.fill}>
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -163,7 +137,8 @@ export const MessageList = ({
         }}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={trackVisibleRange}
-        onScroll={trackDistanceFromEnd}
+        onScroll={endTracking.onScroll}
+        onContentSizeChange={endTracking.onContentSizeChange}
         onScrollBeginDrag={holdPosition}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
@@ -196,7 +171,7 @@ export const MessageList = ({
           </View>
         }
       />
-      {(isFarFromEnd || newerCursor !== null) && (
+      {(endTracking.isFarFromEnd || newerCursor !== null) && (
         <LatestButton onPress={onShowLatest} />
       )}
     </View>
