@@ -1,30 +1,29 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
+import {AppState} from 'react-native';
 import {useServices} from '../../core/ServicesContext';
-import {useIsForeground} from '../../hooks/useIsForeground';
 import type {PermissionStatus} from '../../platform';
 
 /** Prompts if the user was never asked, and checks again on return from system settings. */
 export const useCameraPermission = () => {
   const {camera} = useServices();
-  const isForeground = useIsForeground();
   const [permission, setPermission] = useState<PermissionStatus>();
-  // Android's prompt sends the app to the background, which must not prompt again.
-  const hasPrompted = useRef(false);
 
   useEffect(() => {
-    const updatePermission = async () => {
+    const obtainPermission = async () => {
       const status = await camera.getPermission();
-      if (status === 'undetermined' && !hasPrompted.current) {
-        hasPrompted.current = true;
-        setPermission(await camera.requestPermission());
-      } else {
-        setPermission(status);
-      }
+      setPermission(
+        status === 'undetermined' ? await camera.requestPermission() : status,
+      );
     };
-    if (isForeground) {
-      updatePermission();
-    }
-  }, [camera, isForeground]);
+    obtainPermission();
+    // Android's prompt also changes the app's state, so this must not prompt again.
+    const subscription = AppState.addEventListener('change', async appState => {
+      if (appState === 'active') {
+        setPermission(await camera.getPermission());
+      }
+    });
+    return () => subscription.remove();
+  }, [camera]);
 
   return permission;
 };
