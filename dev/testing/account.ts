@@ -1,4 +1,5 @@
 // Fixtures that the tests of the account screens share.
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import type {Provider, SignInOptions, User} from '../../src/services/api';
 import type {RecordedRequest} from './apiServer';
 import {createUser, JONAS} from './factories';
@@ -59,4 +60,12 @@ export const openSettings = async () => {
 export const openMembers = async () => {
   await openTab('League');
   await pressControl('Members');
+};
+
+/** Unlike `pressControl`, does not wait for the promise that the button's handler returns. */
+export const startPress = async (name: string) => {
+  const button = await screen.findByRole('button', {name});
+  await act(async () => {
+    fireEvent.press(button);
+  });
 };

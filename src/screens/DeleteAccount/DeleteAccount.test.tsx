@@ -11,6 +11,7 @@ import {
   createAccountRoutes,
   createDeferred,
   openSettings,
+  startPress,
 } from '../../../dev/testing/account';
 
 const SUCCESS_MESSAGE = 'Your account has been deleted';
@@ -60,7 +61,7 @@ test.each([
       'DELETE',
       () => response.promise,
     );
-    await pressControl(BUTTON.name);
+    await startPress(BUTTON.name);
 
     await act(async () => services.sockets[0]?.emitClose(4401));
     response.resolve(result);

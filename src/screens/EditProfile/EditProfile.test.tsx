@@ -5,7 +5,7 @@ import {
   launchApp,
   pressControl,
 } from '../../../dev/testing';
-import {createAccountRoutes} from '../../../dev/testing/account';
+import {createAccountRoutes, startPress} from '../../../dev/testing/account';
 
 const typeName = async (name: string) => {
   const input = await screen.findByLabelText('Display name');
@@ -105,7 +105,7 @@ describe('Edit profile', () => {
     await openForm();
     await typeName('Maya O.');
 
-    await pressControl('Save');
+    await startPress('Save');
 
     expect(
       await screen.findByRole('heading', {name: 'Maya O.'}),
@@ -118,7 +118,7 @@ describe('Edit profile', () => {
     );
     await pressControl('Remove photo');
 
-    await pressControl('Save');
+    await startPress('Save');
 
     await screen.findByText('Profile saved');
     expect(server.listRequests('DELETE /me/avatar')).toHaveLength(1);
@@ -128,7 +128,7 @@ describe('Edit profile', () => {
     await openForm({'PATCH /me': DROP_CONNECTION});
     await typeName('Maya O.');
 
-    await pressControl('Save');
+    await startPress('Save');
 
     expect(await screen.findByText(/Can’t reach/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Maya O.')).toBeOnTheScreen();

@@ -65,6 +65,7 @@ const STATISTICS = {
 const createPastSelfie = (day: number) =>
   createSelfie({
     id: `selfie-${day}`,
+    userId: MAYA.id,
     capturedAt: `2027-01-${day}T12:00:00`,
     session: createSession({state: 'approved'}),
   });

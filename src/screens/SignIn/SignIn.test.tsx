@@ -13,6 +13,7 @@ import {
   createAccountRoutes,
   createDeferred,
   SIGN_IN_OPTIONS,
+  startPress,
 } from '../../../dev/testing/account';
 
 const launchSignedOut = ({
@@ -65,7 +66,7 @@ test('a running sign-in shows a spinner and disables the other provider', async 
     services: {authorize: () => createDeferred().promise},
   });
 
-  await pressControl('Continue with Apple');
+  await startPress('Continue with Apple');
 
   expect(getButton('Continue with Apple')).toBeBusy();
   expect(getButton('Continue with Google')).toBeDisabled();
@@ -76,7 +77,7 @@ test('time in the provider’s own UI does not count toward the timeout', async 
   await launchSignedOut({services: {authorize: () => authorization.promise}});
   await screen.findByRole('button', {name: 'Continue with Apple'});
   jest.useFakeTimers();
-  await pressControl('Continue with Apple');
+  await startPress('Continue with Apple');
   await act(() => jest.advanceTimersByTimeAsync(60_000));
   jest.useRealTimers();
 
