@@ -15,6 +15,8 @@ import (
 
 	"github.com/caarlos0/env/v11"
 	"github.com/jonboulle/clockwork"
+	redislogging "github.com/redis/go-redis/v9/logging"
+	_ "gocloud.dev/blob/s3blob" // Registers s3:// for STORAGE_URL.
 
 	"sweatproof/server/internal/app"
 	"sweatproof/server/internal/config"
@@ -23,6 +25,9 @@ import (
 
 func main() {
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
+	slog.SetDefault(logger)
+	// go-redis would print a line of plain text for every failed connection attempt.
+	redislogging.Disable()
 	if err := runCommand(os.Args[1:], logger); err != nil {
 		logger.Error("exiting", "error", err)
 		os.Exit(1)
@@ -32,6 +37,8 @@ func main() {
 func runCommand(args []string, logger *slog.Logger) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
+	// With the default handlers restored, a second signal ends a shutdown at once.
+	context.AfterFunc(ctx, stop)
 	switch {
 	case slices.Equal(args, []string{"serve"}):
 		return serveAPI(ctx, logger)
@@ -50,6 +57,10 @@ func serveAPI(ctx context.Context, logger *slog.Logger) error {
 	server, err := app.New(ctx, cfg, app.Dependencies{Clock: clockwork.NewRealClock(), Logger: logger})
 	if err != nil {
 		return err
+	}
+	// Refusing to start would turn a Redis outage into an API outage at the next deployment.
+	if err := server.PingRedis(ctx); err != nil {
+		logger.WarnContext(ctx, "starting without Redis", "error", err)
 	}
 	return errors.Join(server.ListenAndServe(ctx), server.Close())
 }

@@ -7,11 +7,14 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"net/url"
 
 	"github.com/gin-gonic/gin"
 	"github.com/jonboulle/clockwork"
+	"github.com/prometheus/client_golang/prometheus"
 	"github.com/redis/go-redis/v9"
 	"gocloud.dev/blob"
+	"gocloud.dev/blob/fileblob"
 	"gorm.io/gorm"
 
 	"sweatproof/server/internal/account"
@@ -47,6 +50,8 @@ type App struct {
 	// Engine holds every route. An entry point may add more before Serve.
 	Engine *gin.Engine
 	Jobs   *jobs.Runner
+	// Metrics is served on Config.MetricsAddress.
+	Metrics *prometheus.Registry
 
 	redis    *redis.Client
 	log      *event.Log
@@ -63,12 +68,12 @@ type App struct {
 	closers []func() error
 }
 
-// New connects to PostgreSQL, Redis and the image storage, applies pending
-// migrations, and builds the routes.
+// New connects to PostgreSQL and the image storage, applies pending migrations,
+// and builds the routes. It succeeds while Redis is down; see PingRedis.
 func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*App, error) {
-	a := &App{Dependencies: dependencies, Config: cfg}
+	a := &App{Dependencies: dependencies, Config: cfg, Metrics: prometheus.NewRegistry()}
 	steps := []func(context.Context) error{
-		a.connect, a.wireCore, a.wireWorkouts, a.wireRealtime, a.wireNotifications, a.wirePrivacy,
+		a.connect, a.wireCore, a.wireWorkouts, a.wireRealtime, a.wireNotifications, a.wirePrivacy, a.wireOperations,
 	}
 	for _, step := range steps {
 		if err := step(ctx); err != nil {
@@ -81,6 +86,14 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 // ServeHTTP makes the App an http.Handler.
 func (a *App) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 	a.Engine.ServeHTTP(writer, request)
+}
+
+// PingRedis fails if Redis is unreachable.
+func (a *App) PingRedis(ctx context.Context) error {
+	if err := a.redis.Ping(ctx).Err(); err != nil {
+		return fmt.Errorf("connect to REDIS_URL: %w", err)
+	}
+	return nil
 }
 
 // Close releases the connections that New opened.
@@ -109,19 +122,27 @@ func (a *App) connect(ctx context.Context) (err error) {
 	if err != nil {
 		return fmt.Errorf("parse REDIS_URL: %w", err)
 	}
+	redisOptions.ContextTimeoutEnabled = true
 	a.redis = redis.NewClient(redisOptions)
 	a.closers = append(a.closers, a.redis.Close)
-	if err := a.redis.Ping(ctx).Err(); err != nil {
-		return fmt.Errorf("connect to REDIS_URL: %w", err)
-	}
 
-	bucket, err := blob.OpenBucket(ctx, a.Config.StorageURL)
+	bucket, err := openBucket(ctx, a.Config.StorageURL)
 	if err != nil {
 		return fmt.Errorf("open STORAGE_URL: %w", err)
 	}
 	a.closers = append(a.closers, bucket.Close)
 	a.images = media.NewStore(a.DB, bucket, a.Clock)
 	return nil
+}
+
+// openBucket keeps a directory's temporary files inside it. Renaming them from
+// the system's temporary directory would fail on a mounted volume.
+func openBucket(ctx context.Context, storageURL string) (*blob.Bucket, error) {
+	if parsed, err := url.Parse(storageURL); err == nil && parsed.Scheme == fileblob.Scheme {
+		opener := fileblob.URLOpener{Options: fileblob.Options{NoTempDir: true}}
+		return opener.OpenBucketURL(ctx, parsed)
+	}
+	return blob.OpenBucket(ctx, storageURL)
 }
 
 func (a *App) wireCore(context.Context) (err error) {
@@ -148,7 +169,7 @@ func (a *App) wireCore(context.Context) (err error) {
 	a.handlers.AccountHandlers = httpapi.AccountHandlers{Config: a.Config, Accounts: a.accounts, Reader: a.reader}
 	a.handlers.LeagueHandlers = httpapi.LeagueHandlers{Leagues: a.leagues, Reader: a.reader}
 	a.handlers.ImageHandlers = httpapi.ImageHandlers{Images: a.images}
-	if a.Engine, err = httpapi.NewEngine(a.Logger, a.Clock, a.Config.TrustedProxies); err != nil {
+	if a.Engine, err = httpapi.NewEngine(a.Logger, a.Clock, a.Metrics, a.Config.TrustedProxies); err != nil {
 		return err
 	}
 	return httpapi.RegisterOperations(a.Engine, &a.handlers, a.accounts, a.limiter)

@@ -9,10 +9,7 @@ import (
 )
 
 func (a *App) wireRealtime(ctx context.Context) error {
-	relay, err := realtime.NewRelay(ctx, a.redis, a.Config.RedisNamespace, a.Logger)
-	if err != nil {
-		return err
-	}
+	relay := realtime.NewRelay(ctx, a.redis, a.Config.RedisNamespace, a.Logger)
 	a.hub = realtime.NewHub(a.reader, relay, a.Clock, a.Logger)
 	a.log.AddListener(a.hub.DeliverCommit)
 	a.workers = append(a.workers, a.hub.Run)

@@ -43,5 +43,8 @@ func Classify(err error) *Error {
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return ErrNotFound
 	}
+	if isOutage(err) {
+		return New(api.ErrorCodeUnavailable, "the database or the image storage is unavailable")
+	}
 	return New(api.ErrorCodeInternal, "internal server error")
 }

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"io"
+	"maps"
 	"mime/multipart"
 	"net/http"
 	"sync"
@@ -26,13 +27,15 @@ var getContractRouter = sync.OnceValue(func() routers.Router {
 })
 
 // httpClient leaves no idle connection for a server's shutdown to wait on.
-var httpClient = &http.Client{Transport: &http.Transport{DisableKeepAlives: true}}
+var httpClient = &http.Client{Transport: &http.Transport{DisableKeepAlives: true, ExpectContinueTimeout: frameTimeout}}
 
 // Client calls the API, anonymously while Token is empty.
 type Client struct {
 	ID     uuid.UUID
 	Token  string
 	Server *Server
+	// Header is added to every request.
+	Header http.Header
 }
 
 // Response is a response whose body has been read.
@@ -48,6 +51,12 @@ type Response struct {
 type Form struct {
 	Image  []byte
 	Fields map[string]string
+}
+
+// RawBody is a body that is sent as it is.
+type RawBody struct {
+	ContentType string
+	Content     io.Reader
 }
 
 // NewAnonymousClient returns a client without a token.
@@ -70,27 +79,41 @@ func (c *Client) Patch(path string, body any) Response { return c.Send(http.Meth
 // Delete sends a DELETE request.
 func (c *Client) Delete(path string) Response { return c.Send(http.MethodDelete, path, nil) }
 
-// Send encodes a Form as multipart, sends a []byte as it is, and encodes any
-// other body as JSON. It is safe to call from several goroutines.
+// Send encodes body with EncodeBody. It is safe to call from several goroutines.
 func (c *Client) Send(method, path string, body any) Response {
+	c.Server.t.Helper()
+	response, err := c.TrySend(method, path, body)
+	assert.NoError(c.Server.t, err)
+	return response
+}
+
+// TrySend is Send for a connection that may fail.
+func (c *Client) TrySend(method, path string, body any) (Response, error) {
 	t := c.Server.t
 	t.Helper()
-	content, contentType := encodeBody(body)
-	request := lo.Must(http.NewRequestWithContext(t.Context(), method, c.Server.URL+path, bytes.NewReader(content)))
-	request.Header.Set("Content-Type", contentType)
+	encoded, isEncoded := body.(RawBody)
+	if !isEncoded {
+		content, contentType := EncodeBody(body)
+		encoded = RawBody{ContentType: contentType, Content: bytes.NewReader(content)}
+	}
+	request := lo.Must(http.NewRequestWithContext(t.Context(), method, c.Server.URL+path, encoded.Content))
+	request.Header.Set("Content-Type", encoded.ContentType)
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
+	maps.Copy(request.Header, c.Header)
 	response, err := httpClient.Do(request)
-	if !assert.NoError(t, err) {
-		return Response{t: t}
+	if err != nil {
+		return Response{t: t}, err
 	}
+	defer response.Body.Close()
 	responseBody, err := io.ReadAll(response.Body)
-	assert.NoError(t, err)
-	assert.NoError(t, response.Body.Close())
+	if err != nil {
+		return Response{t: t}, err
+	}
 	result := Response{Status: response.StatusCode, Header: response.Header, Body: responseBody, t: t}
 	assert.NoError(t, result.validate(request), "%s %s departs from openapi.yaml", method, path)
-	return result
+	return result, nil
 }
 
 // RequireSuccess fails the test unless the status is 2xx.
@@ -152,7 +175,9 @@ func (r Response) validate(request *http.Request) error {
 	return openapi3filter.ValidateResponse(request.Context(), input.SetBodyBytes(r.Body))
 }
 
-func encodeBody(body any) (content []byte, contentType string) {
+// EncodeBody encodes a Form as multipart, takes a []byte for encoded JSON, and
+// encodes any other body as JSON.
+func EncodeBody(body any) (content []byte, contentType string) {
 	switch typed := body.(type) {
 	case nil:
 		return nil, ""

@@ -15,6 +15,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/peterldowns/pgtestdb"
 	"github.com/redis/go-redis/v9"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 
 	"sweatproof/server/internal/database"
@@ -28,12 +29,19 @@ func NewEnvironment(t testing.TB, issuerURL string) map[string]string {
 	redisURL := cmp.Or(os.Getenv("REDIS_URL"), "redis://localhost:6379")
 	namespace := "sweatproof-test-" + rand.Text()
 	t.Cleanup(func() { deleteRedisNamespace(t, redisURL, namespace) })
+	return lo.Assign(NewBaseEnvironment(issuerURL), map[string]string{
+		"DATABASE_URL":    createDatabase(t),
+		"REDIS_URL":       redisURL,
+		"REDIS_NAMESPACE": namespace,
+		"STORAGE_URL":     "file://" + t.TempDir(),
+	})
+}
+
+// NewBaseEnvironment returns the required variables except DATABASE_URL,
+// REDIS_URL and STORAGE_URL.
+func NewBaseEnvironment(issuerURL string) map[string]string {
 	return map[string]string{
-		"DATABASE_URL":                 createDatabase(t),
 		"DATABASE_CONNECTIONS":         "6",
-		"REDIS_URL":                    redisURL,
-		"REDIS_NAMESPACE":              namespace,
-		"STORAGE_URL":                  "file://" + t.TempDir(),
 		"LISTEN_ADDRESS":               "127.0.0.1:0",
 		"PUBLIC_URL":                   "https://sweatproof.test",
 		"TOKEN_SECRET":                 rand.Text() + rand.Text(),
@@ -100,8 +108,8 @@ func deleteRedisNamespace(t testing.TB, redisURL, namespace string) {
 	options, err := redis.ParseURL(redisURL)
 	require.NoError(t, err, "parse REDIS_URL")
 	client := redis.NewClient(options)
-	for keys := client.Scan(ctx, 0, "*"+namespace+"*", 1000).Iterator(); keys.Next(ctx); {
-		client.Del(ctx, keys.Val())
+	for key := range client.Scan(ctx, 0, "*"+namespace+"*", 1000).Iterator().Vals(ctx) {
+		client.Del(ctx, key)
 	}
 	client.SRem(ctx, "asynq:queues", namespace)
 	require.NoError(t, client.Close())

@@ -63,6 +63,12 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	return server
 }
 
+// NewRemoteServer creates clients of a server in another process. It has no
+// App, and its Clock does not affect that process.
+func NewRemoteServer(t testing.TB, serverURL string, issuer *Issuer, now time.Time) *Server {
+	return &Server{URL: serverURL, Clock: clockwork.NewFakeClockAt(now), Issuer: issuer, t: t}
+}
+
 // NewInstance starts a second instance over the same data, Redis namespace and clock.
 func (s *Server) NewInstance() *Server {
 	s.t.Helper()
@@ -97,6 +103,7 @@ func (s *Server) start(cfg config.Config, dependencies app.Dependencies) {
 	t.Helper()
 	application, err := app.New(t.Context(), cfg, dependencies)
 	require.NoError(t, err)
+	require.NoError(t, application.PingRedis(t.Context()))
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", cfg.ListenAddress)
 	require.NoError(t, err)
 	s.App, s.URL = application, "http://"+listener.Addr().String()

@@ -97,7 +97,7 @@ func (s *Socket) Close() {
 // WriteFrame sends a []byte as it is and any other frame as JSON.
 func (s *Socket) WriteFrame(frame any) {
 	s.t.Helper()
-	content, _ := encodeBody(frame)
+	content, _ := EncodeBody(frame)
 	require.NoError(s.t, s.Connection.WriteMessage(websocket.TextMessage, content))
 }
 

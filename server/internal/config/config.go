@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"net/url"
+	"strconv"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -15,6 +16,7 @@ const minTokenSecretLength = 32
 // Config is documented variable by variable in docs/operations.md.
 type Config struct {
 	ListenAddress       string   `env:"LISTEN_ADDRESS"           envDefault:":8080"`
+	MetricsAddress      string   `env:"METRICS_ADDRESS"`
 	PublicURL           string   `env:"PUBLIC_URL,notEmpty"`
 	TrustedProxies      []string `env:"TRUSTED_PROXIES"`
 	DatabaseURL         string   `env:"DATABASE_URL,notEmpty"`
@@ -32,13 +34,22 @@ type Config struct {
 	Moderation Moderation
 }
 
-// Load builds a Config from environment and reports every invalid variable.
+// Load builds a Config from environment. Its error names each variable that is
+// missing or, when none is, each one that is invalid.
 func Load(environment map[string]string) (Config, error) {
+	// The env package's own message would name the struct field.
+	for _, variable := range []string{"DATABASE_CONNECTIONS", "SMTP_PORT"} {
+		value := environment[variable]
+		if _, err := strconv.Atoi(value); value != "" && err != nil {
+			return Config{}, fmt.Errorf("%s must be an integer, got %q", variable, value)
+		}
+	}
 	loaded, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {
 		return Config{}, err
 	}
 	loaded.PublicURL = strings.TrimRight(loaded.PublicURL, "/")
+	loaded.TrustedProxies = strings.Fields(strings.Join(loaded.TrustedProxies, " "))
 	return loaded, loaded.validate()
 }
 
@@ -48,6 +59,8 @@ func (c Config) validate() error {
 		validateURL("TERMS_URL", c.TermsURL),
 		validateURL("PRIVACY_URL", c.PrivacyURL),
 		validateURL("CONTACT_URL", c.ContactURL),
+		validateSecretURL("REDIS_URL", c.RedisURL),
+		validateSecretURL("STORAGE_URL", c.StorageURL),
 		validateProviders(c.Providers),
 		c.Push.validate(),
 		c.Moderation.validate(),
@@ -65,6 +78,14 @@ func (c Config) validate() error {
 func validateURL(variable, value string) error {
 	if parsed, err := url.Parse(value); err != nil || !parsed.IsAbs() {
 		return fmt.Errorf("%s must be an absolute URL, got %q", variable, value)
+	}
+	return nil
+}
+
+// validateSecretURL is validateURL for a value that may hold a password.
+func validateSecretURL(variable, value string) error {
+	if validateURL(variable, value) != nil {
+		return fmt.Errorf("%s must be an absolute URL with its special characters percent-encoded", variable)
 	}
 	return nil
 }

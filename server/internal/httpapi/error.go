@@ -12,6 +12,9 @@ import (
 	"sweatproof/server/internal/apperror"
 )
 
+// statusClientClosedRequest is nginx's status for a request that its client abandoned.
+const statusClientClosedRequest = 499
+
 func getStatus(code api.ErrorCode) int {
 	switch code {
 	case api.ErrorCodeInvalidRequest, api.ErrorCodeTextBlank, api.ErrorCodeTextTooLong, api.ErrorCodeInvalidImage,
@@ -45,6 +48,9 @@ func abortWithError(c *gin.Context, err error) {
 	status := getStatus(failure.Code)
 	if status >= http.StatusInternalServerError {
 		_ = c.Error(err) // Recorded for logRequests; the result is the same error.
+		if c.Request.Context().Err() != nil {
+			status = statusClientClosedRequest
+		}
 	}
 	if c.Writer.Written() {
 		c.Abort()

@@ -5,6 +5,7 @@ import (
 	"log/slog"
 	"runtime/debug"
 	"strconv"
+	"strings"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -23,6 +24,9 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 			slog.Duration("duration", time.Since(startedAt)),
 		}
 		level := slog.LevelInfo
+		if strings.HasPrefix(c.FullPath(), healthPath) {
+			level = slog.LevelDebug
+		}
 		if failure := c.Errors.Last(); failure != nil && c.Request.Context().Err() == nil {
 			level = slog.LevelError
 			attributes = append(attributes, slog.Any("error", failure.Err))

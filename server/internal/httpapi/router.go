@@ -10,6 +10,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/jonboulle/clockwork"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"sweatproof/server/api"
 	"sweatproof/server/internal/account"
@@ -28,22 +29,19 @@ type Handlers struct {
 	RealtimeHandlers
 	NotificationHandlers
 	PrivacyHandlers
-	unimplemented
 }
 
-type unimplemented struct{ missing }
-
-type missing struct{ api.StrictServerInterface }
-
 // NewEngine returns a Gin engine with the middleware that every route shares.
-func NewEngine(logger *slog.Logger, clock clockwork.Clock, trustedProxies []string) (*gin.Engine, error) {
+func NewEngine(logger *slog.Logger, clock clockwork.Clock, metrics prometheus.Registerer, trustedProxies []string) (*gin.Engine, error) {
 	gin.SetMode(gin.ReleaseMode)
 	engine := gin.New()
 	engine.ContextWithFallback = true
+	// Gin would also believe X-Real-IP, which most proxies pass on from the client.
+	engine.RemoteIPHeaders = []string{"X-Forwarded-For"}
 	if err := engine.SetTrustedProxies(trustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	engine.Use(logRequests(logger), recoverPanics(), setCommonHeaders(clock))
+	engine.Use(logRequests(logger), measureRequests(metrics), recoverPanics(), setCommonHeaders(clock))
 	engine.NoRoute(func(c *gin.Context) { abortWithError(c, apperror.ErrNotFound) })
 	return engine, nil
 }

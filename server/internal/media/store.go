@@ -10,7 +10,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 	"gocloud.dev/blob"
-	_ "gocloud.dev/blob/fileblob" // Registers file:// for STORAGE_URL.
 	"gocloud.dev/gcerrors"
 	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"

@@ -100,6 +100,11 @@ func (h *Hub) Run(ctx context.Context) error {
 	}
 }
 
+// CountSockets returns the number of sockets that are open on this instance.
+func (h *Hub) CountSockets() int {
+	return len(h.listSockets())
+}
+
 func (h *Hub) upgradeRequest(writer http.ResponseWriter, request *http.Request, session model.AuthSession) (*websocket.Conn, api.HeartbeatFrame, error) {
 	heartbeats, err := h.reader.ListHeartbeats(request.Context(), []uuid.UUID{session.ID})
 	if err != nil {

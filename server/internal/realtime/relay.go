@@ -29,13 +29,13 @@ type Relay struct {
 	logger       *slog.Logger
 }
 
-// NewRelay returns once Redis has confirmed the subscription.
-func NewRelay(ctx context.Context, client *redis.Client, namespace string, logger *slog.Logger) (*Relay, error) {
+// NewRelay waits for Redis to confirm the subscription. If Redis is down, run
+// subscribes when it returns.
+func NewRelay(ctx context.Context, client *redis.Client, namespace string, logger *slog.Logger) *Relay {
 	channel := namespace + ":deliveries"
 	subscription := client.Subscribe(ctx, channel)
-	if _, err := subscription.Receive(ctx); err != nil {
-		return nil, fmt.Errorf("subscribe to %s on REDIS_URL: %w", channel, err)
-	}
+	_, err := subscription.Receive(ctx)
+	logFailure(ctx, logger, "subscribe to "+channel, err)
 	return &Relay{
 		redis:        client,
 		channel:      channel,
@@ -43,7 +43,7 @@ func NewRelay(ctx context.Context, client *redis.Client, namespace string, logge
 		instanceID:   rand.Text(),
 		unpublished:  make(chan []delivery, maxUnpublishedCommits),
 		logger:       logger,
-	}, nil
+	}
 }
 
 // enqueue drops the deliveries that do not fit the buffer, so a write never waits for Redis.
