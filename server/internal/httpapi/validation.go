@@ -1,8 +1,15 @@
 package httpapi
 
 import (
+	"bytes"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"io"
 	"net/http"
+	"net/url"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -54,6 +61,10 @@ func validateRequests(operations operationIndex) gin.HandlerFunc {
 			return
 		}
 		c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes)
+		if err := checkEncoding(c.Request, body != nil && !isUpload); err != nil {
+			abortWithRequestError(c, err)
+			return
+		}
 
 		options := &openapi3filter.Options{
 			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
@@ -72,6 +83,29 @@ func validateRequests(operations operationIndex) gin.HandlerFunc {
 			abortWithRequestError(c, err)
 		}
 	}
+}
+
+// checkEncoding refuses what Go's decoders would silently alter: they drop a
+// malformed query parameter and whatever follows a JSON value, and replace
+// invalid UTF-8 with U+FFFD.
+func checkEncoding(request *http.Request, hasJSONBody bool) error {
+	if _, err := url.ParseQuery(request.URL.RawQuery); err != nil {
+		return fmt.Errorf("the query is malformed: %w", err)
+	}
+	if !hasJSONBody {
+		return nil
+	}
+	content, err := io.ReadAll(request.Body)
+	switch {
+	case err != nil:
+		return err
+	case !utf8.Valid(content):
+		return errors.New("the request body is not valid UTF-8")
+	case !json.Valid(content):
+		return errors.New("the request body is not valid JSON")
+	}
+	request.Body = io.NopCloser(bytes.NewReader(content))
+	return nil
 }
 
 // formatSchemaError replaces a message that would repeat the schema and the value.
