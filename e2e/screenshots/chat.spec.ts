@@ -166,6 +166,7 @@ test('kinds of message', async ({server, openPhone, captureScreen}) => {
 
   await pressButton(page, 'Go to the original message');
   await expect(page.getByTestId('highlighted-message')).toBeInViewport();
+  await expect(getButton(page, /^Jump to/)).toBeVisible();
   await captureScreen(page, 'chat-long-message');
 });
 

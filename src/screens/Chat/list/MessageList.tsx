@@ -75,7 +75,11 @@ export const MessageList = ({
     listRef.current?.scrollToEnd({
       animated: isAnimated && isAnimationRequested,
     });
-  const endTracking = useEndTracking(newerCursor === null, scrollToEnd);
+  const endTracking = useEndTracking(
+    newerCursor === null,
+    startIndex === 0,
+    scrollToEnd,
+  );
   useImperativeHandle(ref, () => ({scrollToEnd: () => scrollToEnd(true)}));
 
   useEffect(() => {

@@ -16,6 +16,7 @@ const FAR_THRESHOLD = 0.5;
  */
 export const useEndTracking = (
   hasLatest: boolean,
+  startsAtTop: boolean,
   scrollToEnd: (isAnimated: boolean) => void,
 ) => {
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
@@ -23,6 +24,21 @@ export const useEndTracking = (
   const isFollowingRef = useRef<boolean>(undefined);
   const offsetRef = useRef(0);
   const heightRef = useRef(0);
+  const contentHeightRef = useRef(0);
+
+  // A list that starts at its top emits no scroll event either.
+  const measureUnscrolledList = () => {
+    const height = heightRef.current;
+    if (
+      startsAtTop &&
+      isFollowingRef.current === undefined &&
+      height > 0 &&
+      contentHeightRef.current - height > height * FAR_THRESHOLD
+    ) {
+      isFollowingRef.current = false;
+      setIsFarFromEnd(true);
+    }
+  };
 
   return {
     isFarFromEnd,
@@ -40,7 +56,9 @@ export const useEndTracking = (
         !isFollowingRef.current && distance > height * FAR_THRESHOLD,
       );
     },
-    onContentSizeChange: () => {
+    onContentSizeChange: (_width: number, contentHeight: number) => {
+      contentHeightRef.current = contentHeight;
+      measureUnscrolledList();
       if (isFollowingRef.current) {
         scrollToEnd(true);
       }
@@ -48,6 +66,7 @@ export const useEndTracking = (
     onLayout: ({nativeEvent: {layout}}: LayoutChangeEvent) => {
       const hasShrunk = layout.height > 0 && layout.height < heightRef.current;
       heightRef.current = layout.height;
+      measureUnscrolledList();
       if (hasShrunk && isFollowingRef.current !== false) {
         scrollToEnd(false);
       }

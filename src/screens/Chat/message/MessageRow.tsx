@@ -20,11 +20,9 @@ interface MessageRowProps extends Omit<Row, 'key'> {
 }
 
 const Highlight = () => (
-  <Animated.View
-    entering={FadeIn}
-    exiting={FadeOut}
-    style={[styles.highlight, {backgroundColor: useColors().warningContainer}]}
-  />
+  <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.highlight}>
+    <View style={[styles.tint, {backgroundColor: useColors().primary}]} />
+  </Animated.View>
 );
 
 export const MessageRow = memo(
@@ -108,6 +106,7 @@ const styles = StyleSheet.create({
     paddingRight: 40,
   },
   highlight: {position: 'absolute', top: -2, bottom: -2, left: 0, right: 0},
+  tint: {flex: 1, opacity: 0.14},
   heading: {
     flexDirection: 'row',
     gap: 4,
@@ -115,7 +114,7 @@ const styles = StyleSheet.create({
     marginBottom: 2,
     paddingHorizontal: 10,
   },
-  caption: {fontSize: 12},
+  caption: {flexShrink: 0, fontSize: 12},
   name: {flexShrink: 1},
   body: {flexDirection: 'row', maxWidth: '100%'},
   avatar: {position: 'absolute', left: -BUBBLE_INDENT, bottom: 0},

@@ -7,6 +7,8 @@ import {useChat} from '../ChatContext';
 import {useReactions} from '../message/ReactionChips';
 
 const WINDOW_HEIGHT_FRACTION = 0.55;
+/** The library's category bar has a fixed width, which needs a window this wide. */
+const CATEGORY_BAR_WIDTH = 390;
 
 interface EmojiPickerProps {
   message: Message;
@@ -17,7 +19,9 @@ export const EmojiPicker = ({message, onClose}: EmojiPickerProps) => {
   const colors = useColors();
   const {userId} = useChat();
   const {reactions, toggle} = useReactions(message);
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
+  const windowSize = useWindowDimensions();
+  const height = windowSize.height * WINDOW_HEIGHT_FRACTION;
+  const scale = Math.min(windowSize.width / CATEGORY_BAR_WIDTH, 1);
   return (
     <View style={[styles.picker, {height}]}>
       <EmojiKeyboard
@@ -49,6 +53,7 @@ export const EmojiPicker = ({message, onClose}: EmojiPickerProps) => {
         }}
         styles={{
           container: styles.keyboard,
+          category: {container: {transform: [{scale}]}},
           header: typography.captionStrong,
           searchBar: {container: styles.searchBar, text: styles.searchText},
         }}
