@@ -20,6 +20,7 @@ jest.mock('@bam.tech/react-native-image-resizer', () => ({
 }));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
+  exists: async () => true,
   mkdir: jest.fn(),
   moveFile: jest.fn(),
   unlink: jest.fn(),

@@ -1,5 +1,7 @@
 import {
+  StackActions,
   useNavigation,
+  useRoute,
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
@@ -12,7 +14,14 @@ export const DiscardGuard = ({hasUnsavedInput}: {hasUnsavedInput: boolean}) => {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
-  usePreventRemove(hasUnsavedInput, ({data}) => setBlockedAction(data.action));
+  const route = useRoute();
+  usePreventRemove(hasUnsavedInput, ({data}) => {
+    // A link can remove this screen from beneath another, where no sheet shows.
+    if (!navigation.isFocused()) {
+      navigation.dispatch(StackActions.popTo(route.name, route.params));
+    }
+    setBlockedAction(data.action);
+  });
   return (
     <ConfirmSheet
       isOpen={blockedAction !== null}

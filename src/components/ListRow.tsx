@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {useAsyncPress, type PressHandler} from '../hooks/useAsyncPress';
 import {spacing, type Tone} from '../theme';
@@ -7,6 +7,9 @@ import {Icon, type IconName} from './Icon';
 import {IconCircle} from './IconCircle';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
+
+/** With less room than this for the icon and the text, `trailing` moves below them. */
+const MIN_TEXT_WIDTH = 148;
 
 export interface ListRowProps extends Pick<
   TouchableProps,
@@ -38,9 +41,10 @@ export const ListRow = ({
   ...accessibilityProps
 }: ListRowProps) => {
   const {isPending, handlePress} = useAsyncPress(onPress);
+  const {fontScale} = useWindowDimensions();
   const content = (
     <>
-      <View style={styles.main}>
+      <View style={[styles.main, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
         {leading ??
           (icon && (
             <IconCircle icon={icon} tone={isDestructive ? 'error' : tone} />
@@ -77,12 +81,10 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: 10,
   },
-  // A wide trailing button moves below the text when both do not fit.
   wrapping: {flexWrap: 'wrap', justifyContent: 'flex-end'},
   main: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 170,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.gap,

@@ -50,13 +50,10 @@ const FilledArc = ({arc, length, color, delay}: FilledArcProps) => {
       withDelay(delay ?? 0, withTiming(1, {duration: FILL_DURATION})),
     );
   }, [fraction, delay]);
-  const animatedProps = useAnimatedProps(
-    () => ({
-      strokeDashoffset: length * (1 - fraction.get()),
-      strokeOpacity: Math.ceil(fraction.get()),
-    }),
-    [fraction, length],
-  );
+  const animatedProps = useAnimatedProps(() => ({
+    strokeDashoffset: length * (1 - fraction.get()),
+    strokeOpacity: Math.ceil(fraction.get()),
+  }));
   return (
     <AnimatedCircle
       {...arc}

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {
   createContext,
   useContext,
@@ -40,7 +41,11 @@ export const SheetHost = ({children}: {children: ReactNode}) => {
   return (
     <OpenSheetCountContext value={setOpenSheetCount}>
       <Portal.Host>
-        <View aria-hidden={openSheetCount > 0} style={styles.fill}>
+        {/* If collapsable, Fabric would reparent the navigator on each change. */}
+        <View
+          collapsable={false}
+          aria-hidden={openSheetCount > 0}
+          style={styles.fill}>
           {children}
         </View>
       </Portal.Host>
@@ -52,11 +57,20 @@ export interface SheetProps {
   isOpen: boolean;
   onClose(): void;
   title?: string;
+  /** Scrolls to the end when the keyboard opens. */
+  hasInputAtEnd?: boolean;
   /** Mounted only while the sheet is visible. Keep the state of inputs inside it. */
   children: ReactNode;
 }
 
-const SheetPanel = ({isOpen, onClose, title, children}: SheetProps) => {
+const SheetPanel = ({
+  isOpen,
+  onClose,
+  title,
+  hasInputAtEnd,
+  children,
+}: SheetProps) => {
+  const scrollRef = useRef<ScrollView>(null);
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const {height: windowHeight} = useWindowDimensions();
@@ -66,6 +80,15 @@ const SheetPanel = ({isOpen, onClose, title, children}: SheetProps) => {
   useEffect(() => {
     offset.set(withTiming(isOpen ? 0 : windowHeight / 2, SLIDE));
   }, [isOpen, offset, windowHeight]);
+
+  useEffect(() => {
+    if (hasInputAtEnd) {
+      const subscription = Keyboard.addListener('keyboardDidShow', () =>
+        scrollRef.current?.scrollToEnd(),
+      );
+      return () => subscription.remove();
+    }
+  }, [hasInputAtEnd]);
 
   const dragGesture = usePanGesture({
     onUpdate: event => {
@@ -81,14 +104,11 @@ const SheetPanel = ({isOpen, onClose, title, children}: SheetProps) => {
       }
     },
   });
-  const panelStyle = useAnimatedStyle(
-    () => ({
-      // The keyboard's height is negative.
-      paddingBottom: Math.max(insets.bottom, -keyboard.height.value),
-      transform: [{translateY: offset.get()}],
-    }),
-    [insets.bottom, keyboard.height, offset],
-  );
+  const panelStyle = useAnimatedStyle(() => ({
+    // The keyboard's height is negative.
+    paddingBottom: Math.max(insets.bottom, -keyboard.height.value),
+    transform: [{translateY: offset.get()}],
+  }));
 
   return (
     <Animated.View
@@ -113,6 +133,7 @@ const SheetPanel = ({isOpen, onClose, title, children}: SheetProps) => {
         </View>
       </GestureDetector>
       <ScrollView
+        ref={scrollRef}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
@@ -126,11 +147,17 @@ const SheetPanel = ({isOpen, onClose, title, children}: SheetProps) => {
  * A bottom sheet as tall as its content. It is not a native modal, so it can
  * open while another closes, and toasts appear above it.
  */
-export const Sheet = ({isOpen, onClose, title, children}: SheetProps) => {
+export const Sheet = ({
+  isOpen: isRequested,
+  onClose,
+  ...currentContent
+}: SheetProps) => {
+  // A link or a notification can open another screen, which a sheet must not cover.
+  const isOpen = useIsFocused() && isRequested;
   const setOpenSheetCount = useContext(OpenSheetCountContext);
   // A closing sheet keeps showing what it last showed while open.
-  const lastContent = useRef<Pick<SheetProps, 'title' | 'children'>>(null);
-  const content = isOpen ? {title, children} : lastContent.current;
+  const lastContent = useRef<typeof currentContent>(null);
+  const content = isOpen ? currentContent : lastContent.current;
 
   useEffect(() => {
     lastContent.current = content;

@@ -16,14 +16,11 @@ interface SwitchRowProps extends Pick<
 /** A row that is a switch as a whole, so all of it can be pressed. */
 export const SwitchRow = ({value, onChange, ...rowProps}: SwitchRowProps) => {
   const colors = useColors();
-  const thumbStyle = useAnimatedStyle(
-    () => ({
-      transform: [
-        {translateX: withTiming(value ? THUMB_TRAVEL : 0, {duration: 150})},
-      ],
-    }),
-    [value],
-  );
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      {translateX: withTiming(value ? THUMB_TRAVEL : 0, {duration: 150})},
+    ],
+  }));
   return (
     <ListRow
       {...rowProps}

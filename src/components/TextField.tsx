@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {CONTROL_HEIGHT, typography, useColors} from '../theme';
 import {countCharacters} from '../utils/text';
+import {ErrorText} from './ErrorText';
 import {Text} from './Text';
 
 interface TextFieldProps extends TextInputProps {
@@ -55,11 +56,7 @@ export const TextField = ({
           </Text>
         )}
       </View>
-      {error ? (
-        <Text role="alert" variant="caption" color="error" style={styles.error}>
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText style={styles.error}>{error}</ErrorText> : null}
     </View>
   );
 };

@@ -7,6 +7,7 @@ export * from './ConfirmSheet';
 export * from './Countdown';
 export * from './DiscardGuard';
 export * from './ErrorBoundary';
+export * from './ErrorText';
 export * from './Gradient';
 export * from './Header';
 export * from './Hero';

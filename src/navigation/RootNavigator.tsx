@@ -91,7 +91,12 @@ export const RootNavigator = () => {
             component={DeleteAccountContainer}
           />
           {/* Not native modals, which would cover sheets and toasts on iOS. */}
-          <Stack.Group screenOptions={{animation: 'slide_from_bottom'}}>
+          <Stack.Group
+            screenOptions={{
+              animation: 'slide_from_bottom',
+              // It would compete with panning a photo or the cards of What's new.
+              fullScreenGestureEnabled: false,
+            }}>
             <Stack.Screen name="WhatsNew" component={WhatsNewContainer} />
             <Stack.Screen
               name="SelfieCapture"

@@ -1,9 +1,12 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {CountBadge, Icon, Text, Touchable, type IconName} from '../components';
 import {useUnreadCounts} from '../services/chat/useUnreadCounts';
 import {radius, useColors} from '../theme';
 import type {TabRoutes} from './routes';
+
+/** The iOS home indicator leaves part of its inset free; Android's buttons do not. */
+const INSET_OVERLAP = Platform.OS === 'ios' ? 8 : 0;
 
 const TABS: {name: keyof TabRoutes; icon: IconName; activeIcon: IconName}[] = [
   {name: 'Home', icon: 'home-variant-outline', activeIcon: 'home-variant'},
@@ -41,7 +44,7 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
         {
           backgroundColor: colors.surface,
           boxShadow: `0 -2px 12px ${colors.cardShadow}`,
-          paddingBottom: Math.max(insets.bottom - 8, 4),
+          paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, 4),
         },
       ]}>
       {TABS.map(({name, icon, activeIcon}, index) => {

@@ -20,6 +20,8 @@ export interface CameraViewProps {
   camera: Camera;
   isActive: boolean;
   onError(error: Error): void;
+  /** The camera resumes by itself, as when another app releases it. */
+  onInterruptionChange(isInterrupted: boolean): void;
   style: StyleProp<ViewStyle>;
 }
 

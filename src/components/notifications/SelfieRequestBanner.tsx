@@ -1,15 +1,13 @@
-import {
-  NavigationContainerRefContext,
-  useNavigation,
-} from '@react-navigation/native';
+import {NavigationContainerRefContext} from '@react-navigation/native';
 import {millisecondsInMinute} from 'date-fns/constants';
 import {useContext, useEffect, useState, useSyncExternalStore} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useAppDispatch, useAppSelector} from '../../core/hooks';
+import {useAppSelector} from '../../core/hooks';
 import {useHasPassed} from '../../hooks/useHasPassed';
-import {api, type SelfieRequest, type Session} from '../../services/api';
+import {useOpenRequest} from '../../hooks/useOpenRequest';
+import type {SelfieRequest, Session} from '../../services/api';
 import {
   formatRequestTitle,
   selectActiveSession,
@@ -45,8 +43,7 @@ const Banner = ({
   request,
   onDismiss,
 }: RequestProps & {onDismiss(): void}) => {
-  const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const openCamera = useOpenRequest(session, request);
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const title = formatRequestTitle(request);
@@ -54,16 +51,6 @@ const Banner = ({
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
-
-  const openCamera = () => {
-    const arg = {requestId: request.id};
-    dispatch(
-      api.util.upsertQueryEntries([
-        {endpointName: 'getRequest', arg, value: session},
-      ]),
-    );
-    navigation.navigate('SelfieCapture', arg);
-  };
 
   return (
     <Animated.View

@@ -1,11 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {Avatar, Button, Countdown, CountdownBar, Gradient, Text} from '..';
-import {useAppDispatch, useAppSelector} from '../../core/hooks';
+import {useAppSelector} from '../../core/hooks';
 import {useHasPassed} from '../../hooks/useHasPassed';
-import {api, type SelfieRequest, type Session} from '../../services/api';
+import {useOpenRequest} from '../../hooks/useOpenRequest';
+import type {SelfieRequest, Session} from '../../services/api';
+import {formatRequestTitle} from '../../services/notifications/activeSession';
 import {radius, spacing, useColors} from '../../theme';
-import {formatFirstName} from '../../utils/text';
 import {formatTime} from '../../utils/time';
 
 interface SelfieRequestCardProps {
@@ -19,23 +19,12 @@ export const SelfieRequestCard = ({
   request,
 }: SelfieRequestCardProps) => {
   const colors = useColors();
-  const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const openCamera = useOpenRequest(session, request);
   const isOverdue = useHasPassed(request.deadlineAt);
   const isSending = useAppSelector(
     ({pendingSelfie: {selfie}}) =>
       selfie?.requestId === request.id && selfie.isSubmitted,
   );
-
-  const openCamera = () => {
-    const arg = {requestId: request.id};
-    dispatch(
-      api.util.upsertQueryEntries([
-        {endpointName: 'getRequest', arg, value: session},
-      ]),
-    );
-    navigation.navigate('SelfieCapture', arg);
-  };
 
   if (isOverdue) {
     return null;
@@ -47,9 +36,7 @@ export const SelfieRequestCard = ({
         {request.requester && <Avatar person={request.requester} />}
         <View style={styles.text}>
           <Text role="heading" variant="title" color="onDark">
-            {request.requester
-              ? `${formatFirstName(request.requester)} wants proof`
-              : 'Time for a selfie'}
+            {formatRequestTitle(request)}
           </Text>
           <Text variant="caption" color="onDark">
             Send a selfie by {formatTime(request.deadlineAt)}

@@ -49,6 +49,16 @@ test('reports a session error', () => {
   expect(onError).toHaveBeenCalledWith(error);
 });
 
+test('reports the start and the end of an interruption', () => {
+  const onInterruptionChange = jest.fn();
+  const {cameraProps} = renderCamera({onInterruptionChange});
+
+  cameraProps.onInterruptionStarted('video-device-in-use-by-another-client');
+  cameraProps.onInterruptionEnded();
+
+  expect(onInterruptionChange.mock.calls).toEqual([[true], [false]]);
+});
+
 test.each([
   ['not-determined', 'undetermined'],
   ['authorized', 'granted'],

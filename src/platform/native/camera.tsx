@@ -19,6 +19,7 @@ const CameraView = ({
   camera,
   isActive,
   onError,
+  onInterruptionChange,
   style,
 }: CameraViewProps) => {
   const photoOutput = usePhotoOutput({
@@ -46,6 +47,8 @@ const CameraView = ({
       // Android's default SurfaceView ignores rounded corners and transitions.
       implementationMode="compatible"
       onError={onError}
+      onInterruptionStarted={() => onInterruptionChange(true)}
+      onInterruptionEnded={() => onInterruptionChange(false)}
       style={style}
     />
   );

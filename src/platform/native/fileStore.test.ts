@@ -64,7 +64,16 @@ test('rejects when a file remains after its removal', async () => {
   await expect(fileStore.remove('a.jpg')).rejects.toThrow('Permission denied');
 });
 
+test('refuses to append a file that does not exist', async () => {
+  exists.mockResolvedValue(false);
+
+  await expect(
+    fileStore.appendToForm(new FormData(), 'photo', 'file:///documents/a.jpg'),
+  ).rejects.toThrow('does not exist');
+});
+
 test('appends a JPEG file part to a form', async () => {
+  exists.mockResolvedValue(true);
   const form = new FormData();
 
   await fileStore.appendToForm(form, 'photo', 'file:///documents/a.jpg');

@@ -37,6 +37,10 @@ export const fileStore: FileStore = {
   removeAll: () => removePath(DIRECTORY),
 
   async appendToForm(form, fieldName, uri) {
+    // Otherwise the request would fail as if the network were down.
+    if (!(await exists(uri))) {
+      throw new Error(`The file "${uri}" does not exist.`);
+    }
     form.append(fieldName, {uri, name: 'image.jpg', type: 'image/jpeg'});
   },
 };

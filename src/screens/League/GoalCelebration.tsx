@@ -43,16 +43,13 @@ const ConfettiPiece = ({
     distance: height * (1.1 + Math.random()),
     rotation: (Math.random() - 0.5) * 1800,
   }));
-  const style = useAnimatedStyle(
-    () => ({
-      transform: [
-        {translateX: path.startX + path.drift * progress.get()},
-        {translateY: path.distance * progress.get()},
-        {rotate: `${path.rotation * progress.get()}deg`},
-      ],
-    }),
-    [path, progress],
-  );
+  const style = useAnimatedStyle(() => ({
+    transform: [
+      {translateX: path.startX + path.drift * progress.get()},
+      {translateY: path.distance * progress.get()},
+      {rotate: `${path.rotation * progress.get()}deg`},
+    ],
+  }));
   return (
     <Animated.View
       style={[styles.piece, {backgroundColor: useColors()[color]}, style]}

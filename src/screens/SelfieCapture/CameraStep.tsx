@@ -65,6 +65,7 @@ export const CameraStep = ({
   const cameraRef = useRef<CameraHandle>(null);
   const [camera, setCamera] = useState<Camera>('front');
   const [hasFailed, setHasFailed] = useState(false);
+  const [isInterrupted, setIsInterrupted] = useState(false);
 
   const {isPending: isCapturing, handlePress: captureSelfie} = useAsyncPress(
     async () => {
@@ -104,7 +105,7 @@ export const CameraStep = ({
     return (
       <CameraProblem
         title="The camera didn’t start"
-        message="Close any other app that is using it, then try again."
+        message="Try again, or restart Sweatproof if it keeps happening."
         action={{label: 'Try again', onPress: () => setHasFailed(false)}}
       />
     );
@@ -118,11 +119,16 @@ export const CameraStep = ({
             camera={camera}
             isActive={isFocused && isForeground}
             onError={() => setHasFailed(true)}
+            onInterruptionChange={setIsInterrupted}
             style={StyleSheet.absoluteFill}
           />
         )
       }
-      caption={`Only ${session.leagueName} will see this`}
+      caption={
+        isInterrupted
+          ? 'Another app is using the camera. Close it to continue.'
+          : `Only ${session.leagueName} will see this`
+      }
       controls={
         <>
           <Touchable

@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {v4 as generateUuid} from 'uuid';
-import {DiscardGuard, IconButton, Text} from '../../components';
+import {DiscardGuard, ErrorText, IconButton} from '../../components';
 import {api, type CommentInput} from '../../services/api';
 import {CONTROL_HEIGHT, spacing, typography, useColors} from '../../theme';
 import {countCharacters, TEXT_LIMITS} from '../../utils/text';
@@ -38,9 +38,8 @@ export const CommentComposer = ({
   return (
     <View style={[styles.composer, {paddingBottom: insets.bottom + 8}]}>
       {isTooLong && (
-        <Text role="alert" variant="caption" color="error" isCentered>
-          Too long: {characterCount}/{TEXT_LIMITS.comment} characters
-        </Text>
+        <ErrorText
+          isCentered>{`Too long: ${characterCount}/${TEXT_LIMITS.comment} characters`}</ErrorText>
       )}
       <View style={[styles.frame, {backgroundColor: colors.surface}]}>
         <TextInput

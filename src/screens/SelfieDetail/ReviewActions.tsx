@@ -75,7 +75,8 @@ export const ReviewActions = ({selfieId}: {selfieId: string}) => {
       <Sheet
         isOpen={isRejecting}
         onClose={() => setIsRejecting(false)}
-        title="Reject this selfie?">
+        title="Reject this selfie?"
+        hasInputAtEnd>
         <RejectionForm
           onReject={reason => sendReview({decision: 'reject', reason})}
         />

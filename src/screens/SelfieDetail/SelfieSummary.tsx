@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   Avatar,
   Badge,
@@ -23,6 +23,9 @@ import {formatName, formatSubject} from '../../utils/text';
 import {formatDuration, formatTimestamp} from '../../utils/time';
 import {ReviewActions} from './ReviewActions';
 
+/** Leaves the review buttons in view on a small phone. */
+const PHOTO_HEIGHT_FRACTION = 0.4;
+
 const describeReview = (
   {session, autoApprovesAt, reviewedBy, reviewer, rejectionReason}: Selfie,
   viewerId: string,
@@ -44,6 +47,7 @@ const describeReview = (
 export const SelfieSummary = ({selfie}: {selfie: Selfie}) => {
   const {session, image, capturedAt} = selfie;
   const navigation = useNavigation();
+  const {height: windowHeight} = useWindowDimensions();
   const viewerId = useUserId();
   const now = useServerTime(60_000);
   const answerTime =
@@ -58,7 +62,13 @@ export const SelfieSummary = ({selfie}: {selfie: Selfie}) => {
         <Touchable
           aria-label="View photo"
           onPress={() => navigation.navigate('ImageViewer', {image})}>
-          <RemoteImage path={image.url} style={styles.photo} />
+          <RemoteImage
+            path={image.url}
+            style={[
+              styles.photo,
+              {height: windowHeight * PHOTO_HEIGHT_FRACTION},
+            ]}
+          />
         </Touchable>
         <View style={styles.details}>
           <ListRow
@@ -86,6 +96,6 @@ export const SelfieSummary = ({selfie}: {selfie: Selfie}) => {
 const styles = StyleSheet.create({
   summary: {gap: spacing.gap, paddingBottom: 8},
   card: {gap: 2, padding: 8},
-  photo: {aspectRatio: 1, borderRadius: radius.photo},
+  photo: {borderRadius: radius.photo},
   details: {gap: 4, paddingHorizontal: 8, paddingBottom: 8},
 });

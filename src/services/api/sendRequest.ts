@@ -30,6 +30,7 @@ export interface ApiRequest {
 export type ApiResult<Data> =
   {data: Data; error?: undefined} | {data?: undefined; error: ApiError};
 
+/** Rejects when the file cannot be read. */
 const buildForm = async (files: FileStore, {uri, fields = {}}: Upload) => {
   const form = new FormData();
   Object.entries(fields).forEach(([name, value]) => form.append(name, value));
@@ -51,14 +52,18 @@ export const sendRequest =
   > =>
   async (dispatch, getState, {services}) => {
     const {accessToken} = getState().session;
-    const data = upload ? await buildForm(services.files, upload) : body;
+    const form =
+      upload && (await buildForm(services.files, upload).catch(() => null));
+    if (form === null) {
+      return {error: {code: 'invalid_image'}};
+    }
     const sentAt = Date.now();
     let response: AxiosResponse<Data>;
     try {
       response = await axios.request({
         ...request,
         baseURL: services.apiUrl,
-        data,
+        data: form ?? body,
         headers: {
           ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
           // On React Native axios would otherwise label a form as URL-encoded.

@@ -1,4 +1,5 @@
 import type {RootState} from '../../core/types';
+import {getFirstName} from '../../utils/text';
 import {api, type SelfieRequest} from '../api';
 
 export const selectHome = api.endpoints.getHome.select();
@@ -11,5 +12,5 @@ export const selectActiveSession = (state: RootState) =>
 /** The server omits the requester whom the user has blocked. */
 export const formatRequestTitle = ({requester}: SelfieRequest) =>
   requester?.displayName
-    ? `${requester.displayName} wants proof`
+    ? `${getFirstName(requester.displayName)} wants proof`
     : 'Time for a selfie';
