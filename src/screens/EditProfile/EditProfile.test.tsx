@@ -3,9 +3,10 @@ import {
   DROP_CONNECTION,
   Failure,
   launchApp,
+  MAYA,
   pressControl,
 } from '../../../dev/testing';
-import {createAccountRoutes, startPress} from '../../../dev/testing/account';
+import {createAccountRoutes} from '../../../dev/testing/account';
 
 const typeName = async (name: string) => {
   const input = await screen.findByLabelText('Display name');
@@ -94,7 +95,20 @@ describe('Profile setup', () => {
 describe('Edit profile', () => {
   const openForm = async (routes = {}) => {
     const app = await launchApp({
-      routes: {...createAccountRoutes(), ...routes},
+      routes: {
+        ...createAccountRoutes(),
+        [`GET /users/${MAYA.id}/statistics`]: {
+          person: MAYA,
+          since: '2026-06-01T08:00:00Z',
+          countedWorkouts: 0,
+          currentStreak: 0,
+          bestStreak: 0,
+          selfiesRequested: 0,
+          selfiesOnTime: 0,
+          leagues: [],
+        },
+        ...routes,
+      },
     });
     await pressControl('Profile');
     await pressControl('Edit profile');
@@ -105,7 +119,7 @@ describe('Edit profile', () => {
     await openForm();
     await typeName('Maya O.');
 
-    await startPress('Save');
+    await pressControl('Save');
 
     expect(
       await screen.findByRole('heading', {name: 'Maya O.'}),
@@ -118,7 +132,7 @@ describe('Edit profile', () => {
     );
     await pressControl('Remove photo');
 
-    await startPress('Save');
+    await pressControl('Save');
 
     await screen.findByText('Profile saved');
     expect(server.listRequests('DELETE /me/avatar')).toHaveLength(1);
@@ -128,7 +142,7 @@ describe('Edit profile', () => {
     await openForm({'PATCH /me': DROP_CONNECTION});
     await typeName('Maya O.');
 
-    await startPress('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText(/Can’t reach/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Maya O.')).toBeOnTheScreen();

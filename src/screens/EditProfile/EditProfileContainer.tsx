@@ -11,12 +11,9 @@ export const EditProfileContainer = ({
   const {data: me} = api.useGetMeQuery();
   const saveProfile = useSaveProfile();
 
-  const saveAndClose = async (values: ProfileValues) => {
+  const saveAndConfirm = async (values: ProfileValues) => {
     await saveProfile(values);
     showToast('success', 'Profile saved');
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
   };
 
   return (
@@ -26,7 +23,8 @@ export const EditProfileContainer = ({
           me={me}
           initialName={me.displayName}
           submitLabel="Save"
-          onSubmit={saveAndClose}
+          onSubmit={saveAndConfirm}
+          onSaved={navigation.goBack}
         />
       )}
     </Screen>

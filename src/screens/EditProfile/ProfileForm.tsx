@@ -1,5 +1,5 @@
 import {useFormik} from 'formik';
-import type {ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import * as yup from 'yup';
 import {
   Button,
@@ -28,6 +28,8 @@ interface ProfileFormProps {
   /** Shown above the fields. */
   children?: ReactNode;
   onSubmit(values: ProfileValues): Promise<void>;
+  /** Called once the screen can be left without a question. Must be stable. */
+  onSaved?(): void;
 }
 
 export const ProfileForm = ({
@@ -36,13 +38,21 @@ export const ProfileForm = ({
   submitLabel,
   children,
   onSubmit,
+  onSaved,
 }: ProfileFormProps) => {
+  const [isSaved, setIsSaved] = useState(false);
   const form = useFormik<ProfileValues>({
     initialValues: {displayName: initialName},
     validationSchema,
-    onSubmit,
+    onSubmit: values => onSubmit(values).then(() => setIsSaved(true)),
   });
   const {isPending, handlePress: submitForm} = useAsyncPress(form.submitForm);
+
+  useEffect(() => {
+    if (isSaved) {
+      onSaved?.();
+    }
+  }, [isSaved, onSaved]);
 
   return (
     <Page
@@ -76,7 +86,7 @@ export const ProfileForm = ({
           Only your leagues see your name and photo.
         </Text>
       </Card>
-      <DiscardGuard hasUnsavedInput={form.dirty && !form.isSubmitting} />
+      <DiscardGuard hasUnsavedInput={form.dirty && !isSaved} />
     </Page>
   );
 };

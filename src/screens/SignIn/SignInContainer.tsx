@@ -1,4 +1,4 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Gradient, Logo, Text} from '../../components';
 import {radius, spacing, useColors} from '../../theme';
@@ -7,6 +7,7 @@ import {SignInPanel} from './SignInPanel';
 export const SignInContainer = () => {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
   return (
     <ScrollView
       bounces={false}
@@ -15,7 +16,7 @@ export const SignInContainer = () => {
       <View style={styles.brand}>
         <Gradient stops={['ink', 'gradientStart']} />
         <View style={[styles.titles, {paddingTop: insets.top + 24}]}>
-          <Logo size={124} />
+          <Logo size={Math.min(height * 0.15, 124)} />
           <Text
             role="heading"
             variant="display"
