@@ -60,6 +60,7 @@ export const ReportSheet = ({
     <>
       <Sheet
         isOpen={target !== null}
+        hasInputAtEnd
         onClose={onClose}
         title={target ? formatTitle(target) : undefined}>
         {target && (
