@@ -10,6 +10,7 @@ import (
 
 	"sweatproof/server/api"
 	"sweatproof/server/internal/apperror"
+	"sweatproof/server/internal/database"
 	"sweatproof/server/internal/model"
 )
 
@@ -59,11 +60,7 @@ func ListLeagues(db *gorm.DB, userID uuid.UUID) ([]League, error) {
 	if err := db.Where("id IN (?)", SelectLeagueIDs(db, userID)).Order("created_at, id").Find(&rows).Error; err != nil {
 		return nil, err
 	}
-	members, err := listMembers(db.Where("league_id IN (?)", SelectLeagueIDs(db, userID)))
-	membersByLeague := lo.GroupBy(members, func(member Member) uuid.UUID { return member.LeagueID })
-	return lo.Map(rows, func(row model.League, _ int) League {
-		return League{League: row, Members: membersByLeague[row.ID]}
-	}), err
+	return LoadLeagues(db, rows)
 }
 
 // SelectLeagueIDs is a subquery for the leagues that userID is a current member of.
@@ -78,18 +75,23 @@ func SelectJoinedLeagueIDs(db *gorm.DB, userID uuid.UUID) *gorm.DB {
 
 // LoadMembers completes a league row without checking anyone's access.
 func LoadMembers(db *gorm.DB, row model.League) (League, error) {
-	members, err := listMembers(db.Where("league_id = ?", row.ID))
-	return League{League: row, Members: members}, err
+	leagues, err := LoadLeagues(db, []model.League{row})
+	return leagues[0], err
 }
 
-func listMembers(filter *gorm.DB) ([]Member, error) {
+// LoadLeagues is LoadMembers for any number of rows, in one query.
+func LoadLeagues(db *gorm.DB, rows []model.League) ([]League, error) {
 	var members []Member
-	err := filter.Table("memberships").
+	err := db.Table("memberships").
 		Select(`memberships.*, display_name, avatar_image_id, suspended, deleted,
 			(SELECT jsonb_agg(blocked_id) FROM blocks WHERE blocker_id = users.id) AS blocked_ids`).
 		Joins("JOIN users ON users.id = user_id").
+		Where("league_id = ANY (?)", database.ToColumn(rows, func(row model.League) uuid.UUID { return row.ID })).
 		Order("joined_at, user_id").Find(&members).Error
-	return members, err
+	membersByLeague := lo.GroupBy(members, func(member Member) uuid.UUID { return member.LeagueID })
+	return lo.Map(rows, func(row model.League, _ int) League {
+		return League{League: row, Members: membersByLeague[row.ID]}
+	}), err
 }
 
 // GetMember returns the zero Member, which is not active, for a stranger.

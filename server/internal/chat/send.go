@@ -3,6 +3,7 @@ package chat
 import (
 	"context"
 	"errors"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -19,46 +20,123 @@ import (
 
 const maxMessageLength = 2000
 
-var errClientIDUsed = apperror.New(api.ErrorCodeInvalidRequest, "clientId belongs to an earlier message")
-
 // SentMessage is the result of a send, with the league that it was checked against.
 type SentMessage struct {
 	League  access.League
 	Message model.MessageDetails
 }
 
+// sendKey identifies a message across the repeats of its send.
+type sendKey struct {
+	LeagueID uuid.UUID
+	SenderID uuid.UUID
+	ClientID uuid.UUID
+}
+
+type send struct {
+	sendKey
+	input api.MessageInput
+}
+
+type sendResult struct {
+	sent    SentMessage
+	refusal *apperror.Error
+}
+
 // SendMessage adds a message to a league. A member who repeats a client id gets
 // the message that it first created, whatever the rest of input holds.
 func (s *Service) SendMessage(ctx context.Context, leagueID, senderID uuid.UUID, input api.MessageInput) (SentMessage, error) {
-	var sent SentMessage
-	var createErr error
-	err := s.Log.WriteLeague(ctx, leagueID, senderID, func(write *event.LeagueWrite) error {
-		sent.League = write.League
-		sent.Message, createErr = createMessage(write, senderID, input)
-		return createErr
-	})
-	// Every repeat is refused, at the latest by the unique index. Looking up the
-	// client id only after a refusal saves a query on each first send.
-	if _, isRefused := errors.AsType[*apperror.Error](createErr); isRefused {
-		sent.Message, err = findSentMessage(s.DB.WithContext(ctx), leagueID, senderID, input.ClientID)
-		if errors.Is(err, gorm.ErrRecordNotFound) {
-			return SentMessage{}, createErr
+	current := send{sendKey{leagueID, senderID, input.ClientID}, input}
+	result := s.sendInBatch(ctx, current)
+	if result == nil {
+		err := s.Log.WriteLeague(ctx, leagueID, senderID, func(write *event.LeagueWrite) error {
+			results, err := applySends(write.DB, []*event.LeagueWrite{write}, []send{current})
+			result = lo.FirstOrEmpty(results)
+			return err
+		})
+		if err != nil {
+			return SentMessage{}, err
 		}
 	}
-	return sent, err
-}
-
-func findSentMessage(db *gorm.DB, leagueID, senderID, clientID uuid.UUID) (model.MessageDetails, error) {
-	var message model.Message
-	err := db.Select("id").Take(&message, "league_id = ? AND sender_id = ? AND client_id = ?", leagueID, senderID, clientID).Error
-	if err != nil {
-		return model.MessageDetails{}, err
+	if result.refusal != nil {
+		return SentMessage{}, result.refusal
 	}
-	messages, err := event.LoadMessages(db, []uuid.UUID{message.ID})
-	return messages[message.ID], err
+	return result.sent, nil
 }
 
-func createMessage(write *event.LeagueWrite, senderID uuid.UUID, input api.MessageInput) (message model.MessageDetails, err error) {
+// applySends checks each send on its own and inserts the accepted ones. It returns
+// a result per send, which is nil if the send's league is not among writes.
+func applySends(db *gorm.DB, writes []*event.LeagueWrite, sends []send) ([]*sendResult, error) {
+	messagesByKey, err := findSentMessages(db, sends)
+	if err != nil {
+		return nil, err
+	}
+	writesByLeague := lo.KeyBy(writes, func(write *event.LeagueWrite) uuid.UUID { return write.League.ID })
+	results := make([]*sendResult, len(sends))
+	created := make([]*model.Message, 0, len(sends))
+	for index, current := range sends {
+		write, isLocked := writesByLeague[current.LeagueID]
+		if !isLocked {
+			continue
+		}
+		message, isRepeat := messagesByKey[current.sendKey]
+		err := write.League.RequireMember(current.SenderID)
+		if err == nil && !isRepeat {
+			if message, err = prepareMessage(write, current.SenderID, current.input); err == nil {
+				write.AppendMessage(message)
+				messagesByKey[current.sendKey], created = message, append(created, &message.Message)
+			}
+		}
+		refusal, isRefused := errors.AsType[*apperror.Error](err)
+		if err != nil && !isRefused {
+			return nil, err
+		}
+		results[index] = &sendResult{SentMessage{write.League, message}, refusal}
+	}
+	return results, insertMessages(db, created)
+}
+
+// findSentMessages returns the messages that earlier attempts of sends created.
+func findSentMessages(db *gorm.DB, sends []send) (map[sendKey]model.MessageDetails, error) {
+	var messageIDs []uuid.UUID
+	err := db.Raw(`SELECT id FROM unnest(?::uuid[], ?::uuid[], ?::uuid[]) AS sends (league_id, sender_id, client_id)
+		JOIN messages USING (league_id, sender_id, client_id)`,
+		database.ToColumn(sends, func(s send) uuid.UUID { return s.LeagueID }),
+		database.ToColumn(sends, func(s send) uuid.UUID { return s.SenderID }),
+		database.ToColumn(sends, func(s send) uuid.UUID { return s.ClientID }),
+	).Scan(&messageIDs).Error
+	if err != nil {
+		return nil, err
+	}
+	messages, err := event.LoadMessages(db, messageIDs)
+	return lo.MapKeys(messages, func(message model.MessageDetails, _ uuid.UUID) sendKey {
+		return sendKey{message.LeagueID, message.SenderID, message.ClientID}
+	}), err
+}
+
+func insertMessages(db *gorm.DB, messages []*model.Message) error {
+	if len(messages) == 0 {
+		return nil
+	}
+	return db.Exec(`INSERT INTO messages
+			(deleted, hidden, id, league_id, sequence, sender_id, client_id, text, image_id, reply_to_id, mentions, created_at)
+		SELECT false, false, * FROM unnest(?::uuid[], ?::uuid[], ?::bigint[], ?::uuid[], ?::uuid[],
+			?::text[], ?::uuid[], ?::uuid[], ?::jsonb[], ?::timestamptz[])`,
+		database.ToColumn(messages, func(m *model.Message) uuid.UUID { return m.ID }),
+		database.ToColumn(messages, func(m *model.Message) uuid.UUID { return m.LeagueID }),
+		database.ToColumn(messages, func(m *model.Message) int64 { return m.Sequence }),
+		database.ToColumn(messages, func(m *model.Message) uuid.UUID { return m.SenderID }),
+		database.ToColumn(messages, func(m *model.Message) uuid.UUID { return m.ClientID }),
+		database.ToColumn(messages, func(m *model.Message) string { return m.Text }),
+		database.ToColumn(messages, func(m *model.Message) *uuid.UUID { return m.ImageID }),
+		database.ToColumn(messages, func(m *model.Message) *uuid.UUID { return m.ReplyToID }),
+		database.ToColumn(messages, func(m *model.Message) []api.Mention { return m.Mentions }),
+		database.ToColumn(messages, func(m *model.Message) time.Time { return m.CreatedAt }),
+	).Error
+}
+
+// prepareMessage claims the image last, so a refused send has changed nothing.
+func prepareMessage(write *event.LeagueWrite, senderID uuid.UUID, input api.MessageInput) (message model.MessageDetails, err error) {
 	message.Message = model.Message{
 		ID:        model.NewID(),
 		LeagueID:  write.League.ID,
@@ -82,15 +160,8 @@ func createMessage(write *event.LeagueWrite, senderID uuid.UUID, input api.Messa
 		}
 	}
 	if input.ImageID != nil {
-		if message.Image, err = claimImage(write, *input.ImageID, senderID); err != nil {
-			return message, err
-		}
+		message.Image, err = claimImage(write, *input.ImageID, senderID)
 	}
-	err = write.DB.Create(&message.Message).Error
-	if database.ViolatesConstraint(err, "messages_league_id_sender_id_client_id_key") {
-		return message, errClientIDUsed
-	}
-	write.AppendMessage(message)
 	return message, err
 }
 

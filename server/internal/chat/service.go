@@ -21,6 +21,8 @@ type Service struct {
 	Clock  clockwork.Clock
 	Log    *event.Log
 	Images *media.Store
+
+	sendQueues [sendQueueCount]sendQueue
 }
 
 // DeleteMessage erases the content of the user's own message.

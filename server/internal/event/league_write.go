@@ -1,6 +1,7 @@
 package event
 
 import (
+	"maps"
 	"time"
 
 	"github.com/google/uuid"
@@ -45,7 +46,7 @@ func (w *LeagueWrite) AppendAt(createdAt time.Time, eventType model.EventType, a
 // created, which spares reading the message back for delivery.
 func (w *LeagueWrite) AppendMessage(message model.MessageDetails) {
 	w.Append(model.EventMessageNew, message.SenderID, message.ID)
-	w.messages = lo.Assign(w.messages, Messages{message.ID: message})
+	w.messages[message.ID] = message
 }
 
 // AddDeadline asks for the league's due transitions to be applied at dueAt.
@@ -65,19 +66,10 @@ func (w *LeagueWrite) ReloadMembers() (err error) {
 	return err
 }
 
-// store writes the appended events and loads what their delivery needs, so that
-// a listener does not have to query the database.
-func (w *LeagueWrite) store() (LeagueCommit, error) {
-	for _, event := range w.events {
-		err := w.DB.Exec(`WITH appended AS (
-				INSERT INTO league_events (league_id, sequence, type, actor_id, ref_id, created_at) VALUES (?, ?, ?, ?, ?, ?)
-			) UPDATE leagues SET last_sequence = ? WHERE id = ?`,
-			event.LeagueID, event.Sequence, event.Type, event.ActorID, event.RefID, event.CreatedAt,
-			event.Sequence, event.LeagueID).Error
-		if err != nil {
-			return LeagueCommit{}, err
-		}
-	}
+// buildCommit loads what the delivery of the appended events needs, so that a
+// listener does not have to query the database.
+func (w *LeagueWrite) buildCommit() (LeagueCommit, error) {
 	loaded, err := LoadMessages(w.DB, lo.Without(ListMessageIDs(w.events), lo.Keys(w.messages)...))
-	return LeagueCommit{League: w.League, Events: w.events, Messages: lo.Assign(w.messages, loaded), Deadlines: w.deadlines}, err
+	maps.Copy(w.messages, loaded)
+	return LeagueCommit{League: w.League, Events: w.events, Messages: w.messages, Deadlines: w.deadlines}, err
 }

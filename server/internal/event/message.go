@@ -5,6 +5,7 @@ import (
 	"github.com/samber/lo"
 	"gorm.io/gorm"
 
+	"sweatproof/server/internal/database"
 	"sweatproof/server/internal/model"
 )
 
@@ -31,14 +32,15 @@ func LoadMessages(db *gorm.DB, messageIDs []uuid.UUID) (Messages, error) {
 	if len(messageIDs) == 0 {
 		return nil, nil
 	}
+	ids := database.ToArray(messageIDs)
 	var rows []model.MessageDetails
-	err := QueryMessages(db).Where(`id IN (SELECT unnest(ARRAY[id, reply_to_id]) FROM messages WHERE id IN ?)`, messageIDs).
+	err := QueryMessages(db).Where(`id IN (SELECT unnest(ARRAY[id, reply_to_id]) FROM messages WHERE id = ANY (?))`, ids).
 		Find(&rows).Error
 	if err != nil {
 		return nil, err
 	}
 	var reactions []model.Reaction
-	if err := db.Where("message_id IN ?", messageIDs).Order("created_at, user_id").Find(&reactions).Error; err != nil {
+	if err := db.Where("message_id = ANY (?)", ids).Order("created_at, user_id").Find(&reactions).Error; err != nil {
 		return nil, err
 	}
 	imagesByID, err := loadImages(db, rows)
@@ -68,6 +70,6 @@ func loadImages(db *gorm.DB, messages []model.MessageDetails) (map[uuid.UUID]*mo
 		return nil, nil
 	}
 	var images []*model.Image
-	err := db.Where("id IN ?", imageIDs).Find(&images).Error
+	err := db.Where("id = ANY (?)", database.ToArray(imageIDs)).Find(&images).Error
 	return lo.KeyBy(images, func(image *model.Image) uuid.UUID { return image.ID }), err
 }

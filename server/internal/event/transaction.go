@@ -1,13 +1,17 @@
 package event
 
 import (
+	"time"
+
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"sweatproof/server/internal/access"
 	"sweatproof/server/internal/apperror"
+	"sweatproof/server/internal/database"
 	"sweatproof/server/internal/model"
 )
 
@@ -42,11 +46,14 @@ func (t *Transaction) LockActor(userID uuid.UUID) (model.User, error) {
 
 // LockLeague locks a league without checking anyone's access.
 func (t *Transaction) LockLeague(leagueID uuid.UUID) (*LeagueWrite, error) {
-	var row model.League
-	if err := t.DB.Clauses(rowLock).Take(&row, "id = ?", leagueID).Error; err != nil {
+	writes, err := t.lockLeagues(t.DB.Clauses(rowLock).Where("id = ?", leagueID))
+	if err != nil {
 		return nil, err
 	}
-	return t.openLeague(row)
+	if len(writes) == 0 {
+		return nil, gorm.ErrRecordNotFound
+	}
+	return writes[0], nil
 }
 
 // LockLeagueAsMember is LockLeague that fails with not_found for a non-member.
@@ -60,31 +67,32 @@ func (t *Transaction) LockLeagueAsMember(leagueID, actorID uuid.UUID) (*LeagueWr
 
 // LockLeagues locks, in id order, the leagues whose ids the subquery selects.
 func (t *Transaction) LockLeagues(leagueIDs *gorm.DB) ([]*LeagueWrite, error) {
-	var rows []model.League
-	if err := t.DB.Clauses(rowLock).Where("id IN (?)", leagueIDs).Order("id").Find(&rows).Error; err != nil {
-		return nil, err
-	}
-	writes := make([]*LeagueWrite, len(rows))
-	for index, row := range rows {
-		write, err := t.openLeague(row)
-		if err != nil {
-			return nil, err
-		}
-		writes[index] = write
-	}
-	return writes, nil
+	return t.lockLeagues(t.DB.Clauses(rowLock).Where("id IN (?)", leagueIDs))
 }
 
-// openLeague reads the members in a statement of its own. The locking statement
+// LockAvailableLeagues locks those of leagueIDs that no other transaction has locked.
+func (t *Transaction) LockAvailableLeagues(leagueIDs []uuid.UUID) ([]*LeagueWrite, error) {
+	lock := clause.Locking{Strength: rowLock.Strength, Options: clause.LockingOptionsSkipLocked}
+	return t.lockLeagues(t.DB.Clauses(lock).Where("id = ANY (?)", database.ToArray(leagueIDs)))
+}
+
+// lockLeagues reads the members in a statement of its own. The locking statement
 // sees the snapshot from before its wait, in which a removed member is still active.
-func (t *Transaction) openLeague(row model.League) (*LeagueWrite, error) {
-	league, err := access.LoadMembers(t.DB, row)
+func (t *Transaction) lockLeagues(lockingQuery *gorm.DB) ([]*LeagueWrite, error) {
+	var rows []model.League
+	if err := lockingQuery.Order("id").Find(&rows).Error; err != nil || len(rows) == 0 {
+		return nil, err
+	}
+	leagues, err := access.LoadLeagues(t.DB, rows)
 	if err != nil {
 		return nil, err
 	}
-	write := &LeagueWrite{Transaction: t, League: league, Now: model.ReadClock(t.clock)}
-	t.writes = append(t.writes, write)
-	return write, nil
+	now := model.ReadClock(t.clock)
+	writes := lo.Map(leagues, func(league access.League, _ int) *LeagueWrite {
+		return &LeagueWrite{Transaction: t, League: league, Now: now, messages: Messages{}}
+	})
+	t.writes = append(t.writes, writes...)
+	return writes, nil
 }
 
 // IncrementVisibilityVersion tells the user's devices to refetch and to erase
@@ -111,16 +119,34 @@ func (t *Transaction) RevokeAuthSessions(condition string, values ...any) error 
 	return err
 }
 
+// storeEvents writes the appended events of all leagues in one statement.
 func (t *Transaction) storeEvents() error {
+	var events []model.LeagueEvent
 	for _, write := range t.writes {
 		if len(write.events) == 0 {
 			continue
 		}
-		stored, err := write.store()
+		changed, err := write.buildCommit()
 		if err != nil {
 			return err
 		}
-		t.commit.Leagues = append(t.commit.Leagues, stored)
+		t.commit.Leagues = append(t.commit.Leagues, changed)
+		events = append(events, write.events...)
 	}
-	return nil
+	if len(events) == 0 {
+		return nil
+	}
+	return t.DB.Exec(`WITH appended AS (
+			INSERT INTO league_events (league_id, sequence, type, actor_id, ref_id, created_at)
+			SELECT * FROM unnest(?::uuid[], ?::bigint[], ?::text[], ?::uuid[], ?::uuid[], ?::timestamptz[])
+			RETURNING league_id, sequence
+		) UPDATE leagues SET last_sequence = latest.sequence
+		FROM (SELECT league_id, max(sequence) AS sequence FROM appended GROUP BY league_id) AS latest WHERE id = league_id`,
+		database.ToColumn(events, func(e model.LeagueEvent) uuid.UUID { return e.LeagueID }),
+		database.ToColumn(events, func(e model.LeagueEvent) int64 { return e.Sequence }),
+		database.ToColumn(events, func(e model.LeagueEvent) string { return string(e.Type) }),
+		database.ToColumn(events, func(e model.LeagueEvent) *uuid.UUID { return e.ActorID }),
+		database.ToColumn(events, func(e model.LeagueEvent) uuid.UUID { return e.RefID }),
+		database.ToColumn(events, func(e model.LeagueEvent) time.Time { return e.CreatedAt }),
+	).Error
 }

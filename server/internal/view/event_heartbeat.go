@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"sweatproof/server/api"
+	"sweatproof/server/internal/database"
 	"sweatproof/server/internal/model"
 )
 
@@ -22,8 +23,8 @@ func (r *Reader) ListHeartbeats(ctx context.Context, authSessionIDs []uuid.UUID)
 			SELECT coalesce(jsonb_object_agg(league_id, last_sequence), '{}')
 			FROM memberships JOIN leagues ON leagues.id = league_id WHERE user_id = users.id AND status = ?
 		) AS sequences
-		FROM auth_sessions JOIN users ON users.id = user_id WHERE auth_sessions.id IN ? AND expires_at > ?`,
-		model.MembershipActive, authSessionIDs, now).Find(&rows).Error
+		FROM auth_sessions JOIN users ON users.id = user_id WHERE auth_sessions.id = ANY (?) AND expires_at > ?`,
+		model.MembershipActive, database.ToArray(authSessionIDs), now).Find(&rows).Error
 	heartbeats := make(map[uuid.UUID]api.HeartbeatFrame, len(rows))
 	for _, row := range rows {
 		heartbeats[row.ID] = api.HeartbeatFrame{
