@@ -1,11 +1,17 @@
 package chat
 
-import "github.com/google/uuid"
+import (
+	"github.com/google/uuid"
 
-var GetQueueIndex = getQueueIndex
+	"sweatproof/server/internal/model"
+)
+
+func GetQueueIndex(leagueID uuid.UUID) int {
+	return model.FindPartition(leagueID, sendQueueCount)
+}
 
 func (s *Service) CountWaitingSends(leagueID uuid.UUID) int {
-	queue := &s.sendQueues[getQueueIndex(leagueID)]
+	queue := &s.sendQueues[GetQueueIndex(leagueID)]
 	queue.mutex.Lock()
 	defer queue.mutex.Unlock()
 	return len(queue.waiting)

@@ -10,6 +10,7 @@ import (
 	"github.com/samber/lo"
 
 	"sweatproof/server/internal/event"
+	"sweatproof/server/internal/model"
 )
 
 const (
@@ -39,7 +40,7 @@ type sendQueue struct {
 // wait for a locked league, and its failure may be caused by any one of its sends.
 func (s *Service) sendInBatch(ctx context.Context, current send) *sendResult {
 	queued := queuedSend{send: current, ctx: ctx, result: make(chan *sendResult, 1)}
-	queue := &s.sendQueues[getQueueIndex(current.LeagueID)]
+	queue := &s.sendQueues[model.FindPartition(current.LeagueID, sendQueueCount)]
 	if wasIdle := queue.add(queued); wasIdle {
 		go func() {
 			for batch := queue.takeBatch(); len(batch) > 0; batch = queue.takeBatch() {
@@ -53,11 +54,6 @@ func (s *Service) sendInBatch(ctx context.Context, current send) *sendResult {
 	case <-ctx.Done():
 		return nil
 	}
-}
-
-// getQueueIndex uses the last byte of the id, which is random.
-func getQueueIndex(leagueID uuid.UUID) int {
-	return int(leagueID[len(leagueID)-1]) % sendQueueCount
 }
 
 func (s *Service) commitBatch(batch []queuedSend) {

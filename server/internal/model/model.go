@@ -14,6 +14,11 @@ func NewID() uuid.UUID {
 	return uuid.Must(uuid.NewV7())
 }
 
+// FindPartition assigns id to one of up to 256 partitions, by its last byte, which is random.
+func FindPartition(id uuid.UUID, partitionCount int) int {
+	return int(id[len(id)-1]) % partitionCount
+}
+
 // ReadClock returns the current time at the precision that PostgreSQL stores.
 func ReadClock(clock clockwork.Clock) time.Time {
 	return clock.Now().UTC().Truncate(time.Microsecond)

@@ -3,7 +3,6 @@ package notification
 import (
 	"context"
 	"errors"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -49,17 +48,21 @@ type preparedBatch struct {
 	pushes []preparedPush
 }
 
-// createBatch stores and leases the pushes of notifications, if there are any.
-func (s *Service) createBatch(db *gorm.DB, leagueID uuid.UUID, notifications []addressed, now time.Time) (preparedBatch, error) {
+// createBatches stores and leases the pushes of notifications, in one batch per league.
+func (s *Service) createBatches(db *gorm.DB, notifications []addressed, now time.Time) ([]preparedBatch, error) {
 	if s.sender == nil {
-		return preparedBatch{}, nil
+		return nil, nil
 	}
 	pushes, err := preparePushes(db, notifications)
 	if err != nil || len(pushes) == 0 {
-		return preparedBatch{}, err
+		return nil, err
 	}
-	row := pushBatch{ID: model.NewID(), LeagueID: leagueID, Targets: listTargets(pushes), Leased: true, DueAt: now.Add(leaseDuration)}
-	return preparedBatch{row: row, pushes: pushes}, db.Create(&row).Error
+	pushesByLeague := lo.GroupBy(pushes, func(prepared preparedPush) uuid.UUID { return prepared.message.Notification.LeagueID })
+	batches := lo.MapToSlice(pushesByLeague, func(leagueID uuid.UUID, pushes []preparedPush) preparedBatch {
+		row := pushBatch{ID: model.NewID(), LeagueID: leagueID, Targets: listTargets(pushes), Leased: true, DueAt: now.Add(leaseDuration)}
+		return preparedBatch{row: row, pushes: pushes}
+	})
+	return batches, db.Create(lo.Map(batches, func(batch preparedBatch, _ int) pushBatch { return batch.row })).Error
 }
 
 func listTargets(pushes []preparedPush) []target {
@@ -79,18 +82,19 @@ func preparePushes(db *gorm.DB, notifications []addressed) ([]preparedPush, erro
 	if err != nil {
 		return nil, err
 	}
+	devicesByUser := lo.GroupBy(devices, func(row device) uuid.UUID { return row.UserID })
 	var pushes []preparedPush
 	for _, item := range notifications {
 		notification := item.notification
-		for _, row := range devices {
-			if slices.Contains(item.recipientIDs, row.UserID) {
+		for _, userID := range item.recipientIDs {
+			for _, row := range devicesByUser[userID] {
 				pushes = append(pushes, preparedPush{
 					target: target{Sequence: notification.Sequence, AuthSessionID: row.AuthSessionID},
 					message: push.Message{
 						DeviceToken:  row.Token,
-						UserID:       row.UserID,
+						UserID:       userID,
 						Notification: notification,
-						BadgeCount:   badgeCounts[row.UserID],
+						BadgeCount:   badgeCounts[userID],
 						ExpiresAt:    lo.FromPtrOr(notification.ExpiresAt, notification.CreatedAt.Add(maxAge)),
 					},
 				})
@@ -134,7 +138,7 @@ func prepareRetry(db *gorm.DB, row pushBatch, now time.Time) ([]preparedPush, er
 	if err := db.Order("sequence").Find(&events, "league_id = ? AND sequence IN ?", row.LeagueID, sequences).Error; err != nil {
 		return nil, err
 	}
-	notifications, err := addressLeagueEvents(db, league, events, now)
+	notifications, err := addressLeagueEvents(db, []model.League{league}, events, now)
 	if err != nil {
 		return nil, err
 	}

@@ -13,38 +13,51 @@ import (
 
 	"sweatproof/server/api"
 	"sweatproof/server/internal/access"
+	"sweatproof/server/internal/database"
 	"sweatproof/server/internal/model"
 )
 
 const (
-	maxBatchEvents = 200
-	// maxChatBurst bounds the chat notifications of one recipient in one batch.
+	// One transaction covers maxBatchLeagues leagues and maxBatchEvents events of each.
+	maxBatchLeagues = 25
+	maxBatchEvents  = 200
+	// maxChatBurst bounds the chat notifications of one recipient and league in one batch.
 	maxChatBurst = 10
 )
 
-// DispatchLeague notifies of the league's events after its cursor. It never
-// waits on the push service.
+// DispatchLeague is DispatchLeagues for one league.
 func (s *Service) DispatchLeague(ctx context.Context, leagueID uuid.UUID) error {
-	for {
+	return s.DispatchLeagues(ctx, []uuid.UUID{leagueID})
+}
+
+// DispatchLeagues notifies of the leagues' events after their cursors. It never
+// waits on the push service.
+func (s *Service) DispatchLeagues(ctx context.Context, leagueIDs []uuid.UUID) (err error) {
+	for chunk := range slices.Chunk(leagueIDs, maxBatchLeagues) {
+		err = errors.Join(err, s.dispatchChunk(ctx, chunk))
+	}
+	return err
+}
+
+func (s *Service) dispatchChunk(ctx context.Context, leagueIDs []uuid.UUID) error {
+	for len(leagueIDs) > 0 {
 		var step cursorStep
 		err := s.db.WithContext(ctx).Transaction(func(db *gorm.DB) (err error) {
-			step, err = s.advanceCursor(db, leagueID)
+			step, err = s.advanceCursors(db, leagueIDs)
 			return err
 		})
-		if errors.Is(err, gorm.ErrRecordNotFound) {
-			return nil // The league was deleted.
-		}
 		if err != nil {
 			return err
 		}
 		for _, item := range step.notifications {
 			s.sendFrame(item.recipientIDs, api.NotificationFrame{Type: api.NotificationFrameTypeNotification, Notification: item.notification})
 		}
-		s.enqueueBatch(step.pushes)
-		if step.eventCount < maxBatchEvents {
-			return nil
+		for _, batch := range step.batches {
+			s.enqueueBatch(batch)
 		}
+		leagueIDs = step.unfinishedLeagueIDs
 	}
+	return nil
 }
 
 // ListPendingLeagues returns the leagues that have events after their cursor.
@@ -57,61 +70,82 @@ func (s *Service) ListPendingLeagues(ctx context.Context) ([]uuid.UUID, error) {
 }
 
 type cursorStep struct {
-	eventCount    int
-	notifications []addressed
-	pushes        preparedBatch
+	notifications       []addressed
+	batches             []preparedBatch
+	unfinishedLeagueIDs []uuid.UUID
 }
 
-// advanceCursor stores the pushes in the transaction that moves the cursor past
+// advanceCursors stores the pushes in the transaction that moves the cursors past
 // their events, so a crash cannot lose them.
-func (s *Service) advanceCursor(db *gorm.DB, leagueID uuid.UUID) (step cursorStep, err error) {
-	// The league's key is locked before the cursor, as a deletion's cascade does.
-	var row model.League
-	if err := db.Clauses(clause.Locking{Strength: "KEY SHARE"}).Take(&row, "id = ?", leagueID).Error; err != nil {
-		return step, err
-	}
-	var cursor int64
-	err = db.Raw(`INSERT INTO notification_cursors (league_id, sequence) VALUES (?, 0)
-		ON CONFLICT (league_id) DO UPDATE SET sequence = notification_cursors.sequence
-		RETURNING sequence`, leagueID).Scan(&cursor).Error
-	if err != nil {
-		return step, err
-	}
-	var events []model.LeagueEvent
-	err = db.Where("league_id = ? AND sequence > ?", leagueID, cursor).Order("sequence").Limit(maxBatchEvents).Find(&events).Error
+func (s *Service) advanceCursors(db *gorm.DB, leagueIDs []uuid.UUID) (step cursorStep, err error) {
+	rows, events, err := lockPendingEvents(db, leagueIDs)
 	if err != nil || len(events) == 0 {
 		return step, err
 	}
-	step.eventCount = len(events)
-
 	now := model.ReadClock(s.clock)
-	if step.notifications, err = addressLeagueEvents(db, row, events, now); err != nil {
+	if step.notifications, err = addressLeagueEvents(db, rows, events, now); err != nil {
 		return step, err
 	}
 	step.notifications = limitChatBursts(step.notifications)
-	if step.pushes, err = s.createBatch(db, leagueID, step.notifications, now); err != nil {
+	if step.batches, err = s.createBatches(db, step.notifications, now); err != nil {
 		return step, err
 	}
-	return step, db.Exec("UPDATE notification_cursors SET sequence = ? WHERE league_id = ?",
-		events[len(events)-1].Sequence, leagueID).Error
+	var lastEvents []model.LeagueEvent
+	for leagueID, leagueEvents := range lo.GroupBy(events, getEventLeagueID) {
+		lastEvents = append(lastEvents, lo.LastOrEmpty(leagueEvents))
+		if len(leagueEvents) == maxBatchEvents {
+			step.unfinishedLeagueIDs = append(step.unfinishedLeagueIDs, leagueID)
+		}
+	}
+	return step, db.Exec(`UPDATE notification_cursors SET sequence = latest.sequence
+		FROM unnest(?::uuid[], ?::bigint[]) AS latest (id, sequence) WHERE league_id = id`,
+		database.ToColumn(lastEvents, getEventLeagueID),
+		database.ToColumn(lastEvents, func(entry model.LeagueEvent) int64 { return entry.Sequence })).Error
 }
 
-func addressLeagueEvents(db *gorm.DB, row model.League, events []model.LeagueEvent, now time.Time) ([]addressed, error) {
-	league, err := access.LoadMembers(db, row)
+func getEventLeagueID(entry model.LeagueEvent) uuid.UUID {
+	return entry.LeagueID
+}
+
+// lockPendingEvents locks the cursors of the leagues that still exist, in id order,
+// and returns those leagues with the first events after their cursors.
+func lockPendingEvents(db *gorm.DB, leagueIDs []uuid.UUID) (rows []model.League, events []model.LeagueEvent, err error) {
+	// A league's key is locked before its cursor, as a deletion's cascade does.
+	err = db.Clauses(clause.Locking{Strength: "KEY SHARE"}).Order("id").Find(&rows, "id = ANY (?)", database.ToArray(leagueIDs)).Error
+	if err != nil {
+		return nil, nil, err
+	}
+	ids := database.ToColumn(rows, func(row model.League) uuid.UUID { return row.ID })
+	err = db.Exec(`INSERT INTO notification_cursors (league_id, sequence) SELECT unnest(?::uuid[]), 0
+		ON CONFLICT (league_id) DO UPDATE SET sequence = notification_cursors.sequence`, ids).Error
+	if err != nil {
+		return nil, nil, err
+	}
+	err = db.Raw(`SELECT pending.* FROM notification_cursors AS cursors, LATERAL (
+			SELECT * FROM league_events WHERE league_id = cursors.league_id AND sequence > cursors.sequence
+			ORDER BY sequence LIMIT ?) AS pending
+		WHERE cursors.league_id = ANY (?) ORDER BY pending.league_id, pending.sequence`, maxBatchEvents, ids).Scan(&events).Error
+	return rows, events, err
+}
+
+func addressLeagueEvents(db *gorm.DB, rows []model.League, events []model.LeagueEvent, now time.Time) ([]addressed, error) {
+	leagues, err := access.LoadLeagues(db, rows)
 	if err != nil {
 		return nil, err
 	}
-	return addressEvents(db, []access.League{league}, events, now)
+	return addressEvents(db, leagues, events, now)
 }
 
-// limitChatBursts keeps each recipient's newest chat notifications.
+// limitChatBursts keeps each recipient's newest chat notifications of each league.
 func limitChatBursts(notifications []addressed) []addressed {
-	countsByRecipient := map[uuid.UUID]int{}
+	type reader struct{ leagueID, userID uuid.UUID }
+	countsByReader := map[reader]int{}
 	for index, item := range slices.Backward(notifications) {
 		if item.notification.Channel == api.NotificationChannelChat {
 			notifications[index].recipientIDs = lo.Filter(item.recipientIDs, func(userID uuid.UUID, _ int) bool {
-				countsByRecipient[userID]++
-				return countsByRecipient[userID] <= maxChatBurst
+				key := reader{item.notification.LeagueID, userID}
+				countsByReader[key]++
+				return countsByReader[key] <= maxChatBurst
 			})
 		}
 	}

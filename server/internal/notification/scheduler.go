@@ -10,10 +10,16 @@ import (
 	"github.com/google/uuid"
 
 	"sweatproof/server/internal/event"
+	"sweatproof/server/internal/model"
 )
 
-// chatInterval bounds the cost of a busy chat to one task per league and interval.
-const chatInterval = time.Second
+const (
+	// chatInterval bounds the cost of a busy chat to one dispatch per league and interval.
+	chatInterval = time.Second
+	// chatSlotCount spreads the leagues over the interval, so that their dispatches
+	// do not delay live messages in one burst.
+	chatSlotCount = 20
+)
 
 // Scheduler decides when a league is dispatched: at once after a workout event,
 // and at the next interval after a chat message.
@@ -22,7 +28,7 @@ type Scheduler struct {
 	// EnqueueTask arranges a call of Service.DispatchLeague. It must not block.
 	EnqueueTask func(leagueID uuid.UUID)
 
-	chatLeagueIDs sync.Map
+	chatLeagueIDsBySlot [chatSlotCount]sync.Map
 }
 
 // HandleCommit is an event.Listener.
@@ -31,34 +37,35 @@ func (s *Scheduler) HandleCommit(_ context.Context, commit event.Commit) {
 		if slices.ContainsFunc(changed.Events, isWorkoutEvent) {
 			s.EnqueueTask(changed.League.ID)
 		} else if slices.ContainsFunc(changed.Events, isChatEvent) {
-			s.chatLeagueIDs.Store(changed.League.ID, struct{}{})
+			s.chatLeagueIDsBySlot[model.FindPartition(changed.League.ID, chatSlotCount)].Store(changed.League.ID, struct{}{})
 		}
 	}
 }
 
-// Run enqueues the leagues with new chat messages until ctx is canceled.
+// Run dispatches the leagues with new chat messages until ctx is canceled.
 func (s *Scheduler) Run(ctx context.Context) error {
-	ticker := time.NewTicker(chatInterval)
+	ticker := time.NewTicker(chatInterval / chatSlotCount)
 	defer ticker.Stop()
-	for {
+	for slotIndex := 0; ; slotIndex = (slotIndex + 1) % chatSlotCount {
 		select {
 		case <-ctx.Done():
 			return nil
 		case <-ticker.C:
 		}
-		for leagueID := range s.chatLeagueIDs.Range {
-			s.chatLeagueIDs.Delete(leagueID)
-			s.EnqueueTask(leagueID.(uuid.UUID))
+		slot := &s.chatLeagueIDsBySlot[slotIndex]
+		var leagueIDs []uuid.UUID
+		for leagueID := range slot.Range {
+			slot.Delete(leagueID)
+			leagueIDs = append(leagueIDs, leagueID.(uuid.UUID))
+		}
+		if err := s.Service.DispatchLeagues(ctx, leagueIDs); err != nil && ctx.Err() == nil {
+			s.Service.logger.ErrorContext(ctx, "dispatching chat notifications failed", "error", err)
 		}
 	}
 }
 
-// DispatchPendingLeagues is the scan that makes up for lost tasks.
+// DispatchPendingLeagues is the scan that makes up for lost tasks and failed dispatches.
 func (s *Scheduler) DispatchPendingLeagues(ctx context.Context) error {
 	leagueIDs, err := s.Service.ListPendingLeagues(ctx)
-	for _, leagueID := range leagueIDs {
-		s.chatLeagueIDs.Delete(leagueID)
-		err = errors.Join(err, s.Service.DispatchLeague(ctx, leagueID))
-	}
-	return err
+	return errors.Join(err, s.Service.DispatchLeagues(ctx, leagueIDs))
 }
