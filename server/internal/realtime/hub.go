@@ -67,7 +67,7 @@ func (h *Hub) OpenSocket(writer http.ResponseWriter, request *http.Request, sess
 	if err := h.addSocket(opened); err != nil {
 		return err
 	}
-	connection, heartbeat, err := h.upgradeRequest(writer, request, session)
+	connection, heartbeat, err := h.upgradeRequest(coalescingHijacker{writer, opened.hasNextFrame}, request, session)
 	if err != nil {
 		h.removeSocket(opened)
 		return err

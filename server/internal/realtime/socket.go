@@ -68,6 +68,11 @@ func (s *socket) enqueue(frame []byte) {
 	}
 }
 
+// hasNextFrame is false once the socket is closing, so that the close frame is sent at once.
+func (s *socket) hasNextFrame() bool {
+	return len(s.queue) > 0 && s.ctx.Err() == nil
+}
+
 // serve sends firstFrame ahead of the queue and returns when the connection is closed.
 func (s *socket) serve(connection *websocket.Conn, firstFrame []byte, handleFrame FrameHandler) {
 	// Closing the connection also interrupts a blocked read or write.
