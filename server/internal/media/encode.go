@@ -2,11 +2,13 @@ package media
 
 import (
 	"bytes"
+	"errors"
 	"image"
 	"image/color"
 	"net/http"
 
 	"github.com/disintegration/imaging"
+	"golang.org/x/sync/errgroup"
 
 	"sweatproof/server/api"
 	"sweatproof/server/internal/apperror"
@@ -60,10 +62,13 @@ func encodeImage(data []byte, maxEdge int) (encodedImage, error) {
 	}
 	full := removeTransparency(scaleDown(decoded, maxEdge))
 	encoded := encodedImage{size: full.Bounds().Size()}
-	if encoded.full, err = encodeJPEG(full); err != nil {
-		return encodedImage{}, err
-	}
-	encoded.thumbnail, err = encodeJPEG(scaleDown(full, thumbnailMaxEdge))
+	var group errgroup.Group
+	group.Go(func() (err error) {
+		encoded.thumbnail, err = encodeJPEG(scaleDown(full, thumbnailMaxEdge))
+		return err
+	})
+	encoded.full, err = encodeJPEG(full)
+	err = errors.Join(err, group.Wait())
 	return encoded, err
 }
 
