@@ -1141,6 +1141,7 @@ components:
       additionalProperties: false
       required: [name, weeklyGoal, allowExtra, weekStartDay, timezone]
       properties:
+        clientId: {type: string, format: uuid}
         name:
           type: string
           description: '1 to 40 code points after trimming.'

@@ -28,7 +28,7 @@ func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, update ap
 		}
 		previousName := user.DisplayName
 		if update.DisplayName != nil {
-			if user.DisplayName, err = text.CleanRequired("displayName", *update.DisplayName, maxDisplayNameLength); err != nil {
+			if user.DisplayName, err = text.CleanName("displayName", *update.DisplayName, maxDisplayNameLength); err != nil {
 				return err
 			}
 		}

@@ -11,6 +11,7 @@ import (
 
 	"sweatproof/server/api"
 	"sweatproof/server/internal/apperror"
+	"sweatproof/server/internal/database"
 	"sweatproof/server/internal/event"
 	"sweatproof/server/internal/model"
 	"sweatproof/server/internal/text"
@@ -32,7 +33,7 @@ type Service struct {
 
 // Create makes a league that ownerID owns and returns its id.
 func (s *Service) Create(ctx context.Context, ownerID uuid.UUID, input api.LeagueInput) (uuid.UUID, error) {
-	name, err := text.CleanRequired("name", input.Name, maxNameLength)
+	name, err := text.CleanName("name", input.Name, maxNameLength)
 	if err != nil {
 		return uuid.Nil, err
 	}
@@ -40,7 +41,7 @@ func (s *Service) Create(ctx context.Context, ownerID uuid.UUID, input api.Leagu
 		return uuid.Nil, apperror.New(api.ErrorCodeInvalidRequest, "timezone %q is not an IANA time zone name", input.Timezone)
 	}
 	league := model.League{
-		ID:           model.NewID(),
+		ID:           deriveLeagueID(ownerID, input.ClientID),
 		Name:         name,
 		OwnerID:      ownerID,
 		WeeklyGoal:   input.WeeklyGoal,
@@ -52,6 +53,9 @@ func (s *Service) Create(ctx context.Context, ownerID uuid.UUID, input api.Leagu
 	return league.ID, s.Log.Write(ctx, func(tx *event.Transaction) error {
 		owner, err := tx.LockActor(ownerID)
 		if err != nil {
+			return err
+		}
+		if existing, err := database.FindOptional[model.League](tx.DB.Where("id = ?", league.ID)); err != nil || existing != nil {
 			return err
 		}
 		league.CreatedAt = model.ReadClock(s.Clock)
@@ -73,11 +77,19 @@ func (s *Service) Create(ctx context.Context, ownerID uuid.UUID, input api.Leagu
 	})
 }
 
+// deriveLeagueID gives a repeated request the id of the league that it first created.
+func deriveLeagueID(ownerID uuid.UUID, clientID *uuid.UUID) uuid.UUID {
+	if clientID == nil {
+		return model.NewID()
+	}
+	return uuid.NewSHA1(ownerID, clientID[:])
+}
+
 // Update changes the settings that are present in update.
 func (s *Service) Update(ctx context.Context, leagueID, actorID uuid.UUID, update api.LeagueUpdate) error {
 	return s.writeAsOwner(ctx, leagueID, actorID, func(write *event.LeagueWrite) (err error) {
 		league := &write.League
-		if league.Name, err = text.CleanRequired("name", lo.FromPtrOr(update.Name, league.Name), maxNameLength); err != nil {
+		if league.Name, err = text.CleanName("name", lo.FromPtrOr(update.Name, league.Name), maxNameLength); err != nil {
 			return err
 		}
 		league.WeeklyGoal = lo.FromPtrOr(update.WeeklyGoal, league.WeeklyGoal)

@@ -31,8 +31,26 @@ func CleanOptional(field, value string, maxLength int) (string, error) {
 // CleanRequired is CleanOptional for a value that must not be blank.
 func CleanRequired(field, value string, maxLength int) (string, error) {
 	trimmed, err := CleanOptional(field, value, maxLength)
-	if err == nil && trimmed == "" {
+	if err == nil && !strings.ContainsFunc(trimmed, isVisible) {
 		return "", apperror.New(api.ErrorCodeTextBlank, "%s must not be blank", field)
 	}
 	return trimmed, err
+}
+
+// CleanName is CleanRequired for text that is shown inside other text. It joins
+// lines and drops the controls that would reverse the surrounding sentence.
+func CleanName(field, value string, maxLength int) (string, error) {
+	withoutControls := strings.Map(func(character rune) rune {
+		if unicode.Is(unicode.Bidi_Control, character) {
+			return -1
+		}
+		return character
+	}, value)
+	return CleanRequired(field, strings.Join(strings.FieldsFunc(withoutControls, IsSpace), " "), maxLength)
+}
+
+func isVisible(character rune) bool {
+	const blankBraillePattern = '\u2800'
+	return !IsSpace(character) && character != blankBraillePattern &&
+		!unicode.In(character, unicode.Cc, unicode.Cf, unicode.Variation_Selector, unicode.Other_Default_Ignorable_Code_Point)
 }

@@ -1,4 +1,6 @@
 import {FormikProvider, useFormik} from 'formik';
+import {useState} from 'react';
+import {v4 as generateUuid} from 'uuid';
 import {
   BackHeader,
   Button,
@@ -37,6 +39,8 @@ const START_DAY_CHOICES = [
 export const CreateLeagueContainer = () => {
   const openLeague = useOpenLeague();
   const [createLeague, {data: league}] = api.useCreateLeagueMutation();
+  // A retry after a lost response repeats this id and so creates nothing new.
+  const [clientId] = useState(() => generateUuid());
   const form = useFormik<LeagueInput>({
     initialValues: {
       name: '',
@@ -46,7 +50,8 @@ export const CreateLeagueContainer = () => {
       timezone: getDeviceTimeZone(),
     },
     validationSchema: leagueFormSchema,
-    onSubmit: leagueInput => createLeague({leagueInput}).unwrap(),
+    onSubmit: values =>
+      createLeague({leagueInput: {...values, clientId}}).unwrap(),
   });
   return (
     <Screen header={<BackHeader title="Create league" />}>

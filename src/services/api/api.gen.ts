@@ -861,6 +861,7 @@ export type Home = {
   openSessions: Session[];
 };
 export type LeagueInput = {
+  clientId?: string;
   /** 1 to 40 code points after trimming. */
   name: string;
   weeklyGoal: number;
