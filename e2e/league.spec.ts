@@ -1,6 +1,7 @@
 import {expect, test} from './support';
 import {
   createPair,
+  dropNextResponse,
   getButton,
   getRing,
   getVisibleText,
@@ -29,6 +30,24 @@ test('a pasted share message joins the league after a preview', async ({
   await getButton(page, 'Join league').click();
 
   await expect(getRing(page, '0/3 this week')).toBeVisible();
+});
+
+test('a creation whose response is lost is not repeated by a retry', async ({
+  server,
+  openPhone,
+}) => {
+  const maya = await server.createUser('Maya');
+  const page = await openPhone(maya);
+  await getButton(page, 'Create league').click();
+  await page.getByLabel('League name').fill('Night Owls');
+  await dropNextResponse(page, '**/api/leagues');
+  await getButton(page, 'Create league').click();
+  await expect(page.getByText(/Can’t reach Sweatproof/)).toBeVisible();
+
+  await getButton(page, 'Create league').click();
+
+  await expect(getButton(page, 'Share invite')).toBeVisible();
+  expect((await maya.getHome()).leagues).toHaveLength(1);
 });
 
 test('an expired code has its own message', async ({server, openPhone}) => {

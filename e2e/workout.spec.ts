@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 import {expect, relaunchApp, setCameraPermission, test} from './support';
 import {
   createPair,
+  dropNextResponse,
   getButton,
   getRing,
   getVisibleText,
@@ -125,14 +126,7 @@ test('a start whose response is lost is not repeated by a retry', async ({
   const {jonas, league} = await createPair(server);
   const page = await openPhone(jonas);
   await openTab(page, 'League');
-  await page.route(
-    '**/api/leagues/*/sessions',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    {times: 1},
-  );
+  await dropNextResponse(page, '**/api/leagues/*/sessions');
 
   await getButton(page, 'Start Workout').click();
   await getButton(page, 'Start now').click();

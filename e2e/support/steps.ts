@@ -28,3 +28,14 @@ export const getRing = (page: Page, name: string) =>
 
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', {name: new RegExp(`^${name}`)}).click();
+
+/** Lets the next request to `url` reach the server and loses its response. */
+export const dropNextResponse = (page: Page, url: string) =>
+  page.route(
+    url,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    {times: 1},
+  );

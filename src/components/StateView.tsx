@@ -28,24 +28,29 @@ export const StateView = (props: EmptyStateProps) => (
   </Page>
 );
 
-export const ErrorView = ({
-  error,
-  onRetry,
-}: {
+interface ErrorStateProps {
   error: unknown;
   onRetry: PressHandler;
-}) => {
+}
+
+export const ErrorState = ({error, onRetry}: ErrorStateProps) => {
   const isOffline = hasErrorCode(error, 'network');
   return (
-    <StateView
+    <EmptyState
       icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
       tone="warning"
       title={isOffline ? 'You’re offline' : 'That didn’t load'}
       message={describeError(error)}>
       <Button label="Retry" onPress={onRetry} />
-    </StateView>
+    </EmptyState>
   );
 };
+
+export const ErrorView = (props: ErrorStateProps) => (
+  <Page>
+    <ErrorState {...props} />
+  </Page>
+);
 
 export const UnavailableView = ({onLeave}: {onLeave?(): void}) => {
   const navigation = useNavigation();

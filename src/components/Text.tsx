@@ -12,12 +12,15 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
+  /** A paragraph that a user wrote, whose own language decides its direction. */
+  isUserText?: boolean;
 }
 
 export const Text = ({
   variant = 'body',
   color = 'onSurface',
   isCentered,
+  isUserText,
   style,
   children,
   ...props
@@ -31,6 +34,7 @@ export const Text = ({
         typography[variant],
         {color: colors[color]},
         isCentered && styles.centered,
+        isUserText && styles.userText,
         style,
       ]}>
       {children}
@@ -38,4 +42,7 @@ export const Text = ({
   );
 };
 
-const styles = StyleSheet.create({centered: {textAlign: 'center'}});
+const styles = StyleSheet.create({
+  centered: {textAlign: 'center'},
+  userText: {writingDirection: 'auto', textAlign: 'auto'},
+});

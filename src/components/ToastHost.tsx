@@ -8,15 +8,17 @@ import {IconCircle} from './IconCircle';
 import {Text} from './Text';
 
 interface ToastCardProps {
-  message?: string;
+  text1?: string;
+  isVisible: boolean;
   icon: IconName;
   tone: Tone;
 }
 
-const ToastCard = ({message, icon, tone}: ToastCardProps) => {
+const ToastCard = ({text1, isVisible, icon, tone}: ToastCardProps) => {
   const colors = useColors();
   return (
     <View
+      aria-hidden={!isVisible}
       style={[
         styles.card,
         {
@@ -27,21 +29,19 @@ const ToastCard = ({message, icon, tone}: ToastCardProps) => {
       ]}>
       <IconCircle icon={icon} tone={tone} size={36} />
       <Text variant="label" style={styles.message}>
-        {message}
+        {text1}
       </Text>
     </View>
   );
 };
 
 const TOASTS = {
-  success: ({text1}) => (
-    <ToastCard message={text1} icon="check" tone="success" />
+  success: props => <ToastCard {...props} icon="check" tone="success" />,
+  error: props => (
+    <ToastCard {...props} icon="alert-circle-outline" tone="error" />
   ),
-  error: ({text1}) => (
-    <ToastCard message={text1} icon="alert-circle-outline" tone="error" />
-  ),
-  info: ({text1}) => (
-    <ToastCard message={text1} icon="information-outline" tone="primary" />
+  info: props => (
+    <ToastCard {...props} icon="information-outline" tone="primary" />
   ),
 } satisfies Record<ToastType, ToastConfig[string]>;
 

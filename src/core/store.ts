@@ -2,6 +2,7 @@ import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
 import type {PlatformServices} from '../platform';
 import {api} from '../services/api';
+import {addCachePatchListeners} from '../services/api/cachePatches';
 import {addCacheListeners, persistCache} from '../services/api/storedCache';
 import {addChatListeners} from '../services/chat/listeners';
 import {addNotificationListeners} from '../services/notifications/listeners';
@@ -25,6 +26,7 @@ export const createStore = (services: PlatformServices) => {
     extra: runtime,
   });
   addCacheListeners(startListening);
+  addCachePatchListeners(startListening);
   addSessionListeners(startListening);
   addSyncListeners(startListening);
   addSelfieListeners(startListening);

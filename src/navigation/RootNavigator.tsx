@@ -77,7 +77,11 @@ export const RootNavigator = () => {
           />
           <Stack.Screen name="Members" component={MembersContainer} />
           <Stack.Screen name="PastWeek" component={PastWeekContainer} />
-          <Stack.Screen name="SelfieDetail" component={SelfieDetailContainer} />
+          <Stack.Screen
+            name="SelfieDetail"
+            component={SelfieDetailContainer}
+            getId={({params}) => params.selfieId}
+          />
           <Stack.Screen name="Profile" component={ProfileContainer} />
           <Stack.Screen
             name="MemberProfile"

@@ -28,7 +28,7 @@ export type RootRoutes = {
   PastWeek: {leagueId: string; weekKey: string};
   SelfieCapture: {requestId: string};
   SelfieDetail: {selfieId: string};
-  ImageViewer: {image: Image};
+  ImageViewer: {leagueId: string; image: Image};
   Profile: undefined;
   MemberProfile: {leagueId: string; userId: string};
   EditProfile: undefined;

@@ -23,6 +23,12 @@ test.each([
   expect(createTextSchema(30).isValidSync(text)).toBe(expected);
 });
 
+test('a name of invisible characters is missing', () => {
+  expect(createTextSchema(30).required().isValidSync('\u200b\u3164 ')).toBe(
+    false,
+  );
+});
+
 test.each([
   [{status: 'active', displayName: 'Maya Okafor'}, 'Maya Okafor', 'Maya'],
   [{status: 'former'}, 'Former member', 'Former member'],
@@ -36,7 +42,8 @@ test.each([
 
 test.each([
   ['maya okafor jr', 'MO'],
-  ['💪 Sam', '💪S'],
+  ['🇬🇧 Nina', 'N'],
+  ['💪', '💪'],
   ['李', '李'],
 ])('takes the initials of %s', (name, expected) => {
   expect(getInitials(name)).toBe(expected);

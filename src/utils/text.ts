@@ -14,10 +14,14 @@ export const TEXT_LIMITS = {
 /** Counts as the server does. `length` would count an emoji as two. */
 export const countCharacters = (text: string) => [...text.trim()].length;
 
+/** Whether the text has no visible character, which the server refuses. */
+export const isBlank = (text: string) =>
+  !/[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u.test(text);
+
 export const createTextSchema = (maxLength: number) =>
   yup
     .string()
-    .trim()
+    .transform((text: string) => (isBlank(text) ? '' : text.trim()))
     .test(
       'maxLength',
       `Keep it to ${maxLength} characters.`,
@@ -37,8 +41,14 @@ export const formatName = (person: Person | undefined) =>
   person?.displayName ??
   (person?.status === 'deleted' ? 'Deleted user' : 'Former member');
 
+/** The words of a name without any decoration, such as a leading emoji. */
+const listWords = (name: string) => {
+  const words = name.split(/\s+/).filter(word => /\p{L}/u.test(word));
+  return words.length > 0 ? words : [name];
+};
+
 export const getFirstName = (displayName: string) =>
-  displayName.split(' ')[0] ?? displayName;
+  listWords(displayName)[0] ?? displayName;
 
 /** For a sentence beside the person's avatar or photo. */
 export const formatFirstName = (person: Person) =>
@@ -49,8 +59,8 @@ export const formatSubject = (person: Person, viewerId: string) =>
   person.id === viewerId ? 'You' : formatName(person);
 
 export const getInitials = (name: string) =>
-  name
-    .split(/\s+/, 2)
-    .map(word => [...word][0] ?? '')
+  listWords(name)
+    .slice(0, 2)
+    .map(word => word.match(/\p{L}/u)?.[0] ?? [...word][0])
     .join('')
     .toUpperCase();

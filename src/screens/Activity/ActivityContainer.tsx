@@ -34,6 +34,7 @@ export const ActivityContainer = ({
   const renderControls = (
     filter: ListActivityApiArg,
     week: Week | undefined,
+    currentWeek: Week,
   ) => (
     <View style={styles.controls}>
       <OfflineNotice />
@@ -48,10 +49,16 @@ export const ActivityContainer = ({
           />
         ))}
       </View>
-      {(week?.previousKey || week?.nextKey) && (
+      {currentWeek.previousKey && (
         <WeekStepper
-          week={week}
-          onChange={weekKey => navigation.setParams({...filter, weekKey})}
+          week={week ?? (filter.weekKey ? undefined : currentWeek)}
+          // The current week has no key, so that the tab follows it into the next one.
+          onChange={key =>
+            navigation.setParams({
+              ...filter,
+              weekKey: key === currentWeek.key ? undefined : key,
+            })
+          }
         />
       )}
     </View>
@@ -96,7 +103,7 @@ export const ActivityContainer = ({
         return (
           <ActivityList
             filter={filter}
-            renderControls={week => renderControls(filter, week)}
+            renderControls={week => renderControls(filter, week, summary.week)}
             emptyState={renderEmptyState(filter)}
           />
         );

@@ -3,6 +3,9 @@ import {useEffect, useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {
+  ErrorState,
+  isUnavailable,
+  Page,
   QueryView,
   SectionTitle,
   Skeleton,
@@ -69,6 +72,19 @@ export const ActivityList = ({
     }
   }, [endsWithEmptyPage, canLoadMore, isError, fetchNextPage]);
 
+  // The controls stay, so that the user can return to a filter that is cached.
+  if (!currentData && !isUnavailable(query.error)) {
+    return (
+      <Page>
+        {renderControls(undefined)}
+        {isError ? (
+          <ErrorState error={query.error} onRetry={query.refetch} />
+        ) : (
+          <ActivityIndicator aria-label="Loading" style={styles.loading} />
+        )}
+      </Page>
+    );
+  }
   return (
     <QueryView query={query} skeleton={ACTIVITY_SKELETON}>
       {({pages}) => (
@@ -93,4 +109,7 @@ export const ActivityList = ({
   );
 };
 
-const styles = StyleSheet.create({day: {paddingBottom: 10}});
+const styles = StyleSheet.create({
+  day: {paddingBottom: 10},
+  loading: {marginTop: 48},
+});

@@ -1,7 +1,15 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {fitContainer, ResumableZoom} from 'react-native-zoom-toolkit';
-import {Icon, IconButton, RemoteImage, Text} from '../../components';
+import {
+  BackHeader,
+  Icon,
+  IconButton,
+  RemoteImage,
+  Screen,
+  Text,
+  UnavailableView,
+} from '../../components';
 import {useAppSelector} from '../../core/hooks';
 import type {RootScreenProps} from '../../navigation/routes';
 import {spacing, useColors} from '../../theme';
@@ -26,11 +34,21 @@ export const ImageViewerContainer = ({
   route,
   navigation,
 }: RootScreenProps<'ImageViewer'>) => {
-  const {image} = route.params;
+  const {leagueId, image} = route.params;
+  const isMember = useAppSelector(state =>
+    state.session.leagueIds.includes(leagueId),
+  );
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const size = fitContainer(image.width / image.height, useWindowDimensions());
   const background = {backgroundColor: colors.black};
+  if (!isMember) {
+    return (
+      <Screen header={<BackHeader />}>
+        <UnavailableView />
+      </Screen>
+    );
+  }
   return (
     <View
       onAccessibilityEscape={() => navigation.goBack()}

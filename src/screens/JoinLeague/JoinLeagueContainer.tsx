@@ -14,7 +14,7 @@ import {useOpenLeague} from '../../hooks/useOpenLeague';
 import type {RootScreenProps} from '../../navigation/routes';
 import {api, describeError, hasErrorCode} from '../../services/api';
 import {typography} from '../../theme';
-import {formatCount} from '../../utils/text';
+import {formatCount, isBlank} from '../../utils/text';
 
 const describeInviteError = (error: unknown) =>
   hasErrorCode(error, 'rate_limited')
@@ -47,11 +47,10 @@ const JoinForm = ({linkedCode}: {linkedCode: string}) => {
     preview.reset();
     join.reset();
   };
-  const isBlank = input.trim() === '';
   const findLeague = () => {
     join.reset();
     // The server extracts the code, whatever way it was typed or pasted.
-    return isBlank || previewInvite({inviteInput: {code: input}});
+    return isBlank(input) || previewInvite({inviteInput: {code: input}});
   };
 
   return (
@@ -66,7 +65,7 @@ const JoinForm = ({linkedCode}: {linkedCode: string}) => {
         ) : (
           <Button
             label="Find league"
-            isDisabled={isBlank}
+            isDisabled={isBlank(input)}
             isLoading={preview.isLoading}
             onPress={findLeague}
           />

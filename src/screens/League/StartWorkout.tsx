@@ -29,14 +29,9 @@ const StartForm = ({
 
   const startWorkout = async () => {
     const sessionInput = {clientId, kind: selectedKind ?? undefined};
-    const session = await startSession({leagueId, sessionInput}).unwrap();
+    await startSession({leagueId, sessionInput}).unwrap();
     playHaptic('impact');
     onStarted();
-    dispatch(
-      api.util.updateQueryData('getDashboard', {leagueId}, dashboard => {
-        dashboard.activeSession ??= session;
-      }),
-    );
   };
 
   return (

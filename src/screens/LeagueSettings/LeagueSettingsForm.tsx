@@ -18,7 +18,7 @@ import {
   leagueFormSchema,
   type LeagueFormValues,
 } from '../../components/league/leagueForm';
-import {api, type League} from '../../services/api';
+import {api, type League, type LeagueUpdate} from '../../services/api';
 import {showToast} from '../../utils/toast';
 
 const getFormValues = ({
@@ -26,6 +26,17 @@ const getFormValues = ({
   weeklyGoal,
   allowExtra,
 }: League): LeagueFormValues => ({name, weeklyGoal, allowExtra});
+
+/** Leaves out what was not edited, which another device may have changed meanwhile. */
+const pickChanges = (
+  initial: LeagueFormValues,
+  edited: LeagueFormValues,
+): LeagueUpdate =>
+  Object.fromEntries(
+    Object.entries(edited).filter(
+      ([key, value]) => value !== initial[key as keyof LeagueFormValues],
+    ),
+  );
 
 export const LeagueSettingsForm = ({league}: {league: League}) => {
   const leagueId = league.id;
@@ -36,7 +47,8 @@ export const LeagueSettingsForm = ({league}: {league: League}) => {
   const form = useFormik({
     initialValues: getFormValues(league),
     validationSchema: leagueFormSchema,
-    onSubmit: async (leagueUpdate, {resetForm}) => {
+    onSubmit: async (values, {resetForm}) => {
+      const leagueUpdate = pickChanges(form.initialValues, values);
       const updated = await updateLeague({leagueId, leagueUpdate}).unwrap();
       resetForm({values: getFormValues(updated)});
       showToast('success', 'League updated');

@@ -5,7 +5,7 @@ import {v4 as generateUuid} from 'uuid';
 import {DiscardGuard, ErrorText, IconButton} from '../../components';
 import {api, type CommentInput} from '../../services/api';
 import {CONTROL_HEIGHT, spacing, typography, useColors} from '../../theme';
-import {countCharacters, TEXT_LIMITS} from '../../utils/text';
+import {countCharacters, isBlank, TEXT_LIMITS} from '../../utils/text';
 
 export const CommentComposer = ({
   selfieId,
@@ -57,7 +57,7 @@ export const CommentComposer = ({
           label="Send comment"
           color="onPrimary"
           background="primary"
-          isDisabled={characterCount === 0 || isTooLong}
+          isDisabled={isBlank(text) || isTooLong}
           onPress={sendComment}
         />
       </View>

@@ -37,7 +37,7 @@ const CommentRow = ({
           {formatSubject(comment.author, viewerId)} ·{' '}
           {formatTimestamp(comment.createdAt, now)}
         </Text>
-        <Text>{comment.text}</Text>
+        <Text isUserText>{comment.text}</Text>
       </View>
       <IconButton
         icon="dots-horizontal"

@@ -1,9 +1,8 @@
 import {useFormik} from 'formik';
-import {useState} from 'react';
+import {useRef, useState, type RefObject} from 'react';
 import {StyleSheet, View} from 'react-native';
 import * as yup from 'yup';
 import {Button, Sheet, Text, TextField} from '../../components';
-import {useAppDispatch} from '../../core/hooks';
 import {useServices} from '../../core/ServicesContext';
 import {api, type ReviewInput} from '../../services/api';
 import {spacing} from '../../theme';
@@ -13,13 +12,15 @@ const rejectionSchema = yup.object({
   reason: createTextSchema(TEXT_LIMITS.rejectionReason),
 });
 
-const RejectionForm = ({
-  onReject,
-}: {
+interface RejectionFormProps {
+  /** Keeps the typed reason while the sheet is closed. */
+  reasonRef: RefObject<string>;
   onReject(reason: string): Promise<void>;
-}) => {
+}
+
+const RejectionForm = ({reasonRef, onReject}: RejectionFormProps) => {
   const form = useFormik({
-    initialValues: {reason: ''},
+    initialValues: {reason: reasonRef.current},
     validationSchema: rejectionSchema,
     onSubmit: ({reason}) => onReject(reason),
   });
@@ -32,7 +33,10 @@ const RejectionForm = ({
         label="Reason (optional)"
         multiline
         value={form.values.reason}
-        onChangeText={form.handleChange('reason')}
+        onChangeText={reason => {
+          reasonRef.current = reason;
+          form.setFieldValue('reason', reason);
+        }}
         limit={TEXT_LIMITS.rejectionReason}
         error={form.errors.reason}
       />
@@ -46,15 +50,14 @@ const RejectionForm = ({
 };
 
 export const ReviewActions = ({selfieId}: {selfieId: string}) => {
-  const dispatch = useAppDispatch();
   const {playHaptic} = useServices();
   const [reviewSelfie] = api.useReviewSelfieMutation();
+  const reasonRef = useRef('');
   const [isRejecting, setIsRejecting] = useState(false);
 
   const sendReview = async (reviewInput: ReviewInput) => {
-    const reviewed = await reviewSelfie({selfieId, reviewInput}).unwrap();
+    await reviewSelfie({selfieId, reviewInput}).unwrap();
     playHaptic(reviewInput.decision === 'approve' ? 'success' : 'tap');
-    dispatch(api.util.updateQueryData('getSelfie', {selfieId}, () => reviewed));
   };
 
   return (
@@ -78,6 +81,7 @@ export const ReviewActions = ({selfieId}: {selfieId: string}) => {
         title="Reject this selfie?"
         hasInputAtEnd>
         <RejectionForm
+          reasonRef={reasonRef}
           onReject={reason => sendReview({decision: 'reject', reason})}
         />
       </Sheet>

@@ -61,7 +61,12 @@ export const SelfieSummary = ({selfie}: {selfie: Selfie}) => {
       <Card style={styles.card}>
         <Touchable
           aria-label="View photo"
-          onPress={() => navigation.navigate('ImageViewer', {image})}>
+          onPress={() =>
+            navigation.navigate('ImageViewer', {
+              leagueId: session.leagueId,
+              image,
+            })
+          }>
           <RemoteImage
             path={image.url}
             style={[

@@ -1,7 +1,7 @@
 // What the user does in a chat.
 import {v4 as createUuid} from 'uuid';
 import type {AppThunk} from '../../core/types';
-import {countCharacters, TEXT_LIMITS} from '../../utils/text';
+import {countCharacters, isBlank, TEXT_LIMITS} from '../../utils/text';
 import {showErrorToast} from '../../utils/toast';
 import type {Message} from '../api';
 import {selectServerTime} from '../sync/connectionSlice';
@@ -23,13 +23,9 @@ const MAX_PHOTO_EDGE = 2048;
 export const countDraftCharacters = (draft: Draft) =>
   countCharacters(encodeDraftText(draft).text);
 
-export const isSendable = (draft: Draft) => {
-  const characterCount = countDraftCharacters(draft);
-  return (
-    characterCount <= TEXT_LIMITS.message &&
-    (characterCount > 0 || draft.photo !== undefined)
-  );
-};
+export const isSendable = (draft: Draft) =>
+  countDraftCharacters(draft) <= TEXT_LIMITS.message &&
+  (!isBlank(draft.text) || draft.photo !== undefined);
 
 /** Moves the league's draft to the outbox. */
 export const sendDraft =

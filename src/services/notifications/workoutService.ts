@@ -57,23 +57,16 @@ const findRunningWorkout = (state: RootState) => {
 export const addWorkoutServiceListener = (startListening: StartListening) => {
   startListening({
     matcher: isAnyOf(
+      // The phone may be locked before Home has been refetched.
       startSession.matchFulfilled,
       getHome.matchFulfilled,
       appResumed,
     ),
-    effect: async (action, listener) => {
+    effect: async (_action, listener) => {
       const {dispatch, getState} = listener;
       const {platform, push} = listener.extra.services;
       if (platform !== 'android') {
         return;
-      }
-      // The phone may be locked before Home has been refetched.
-      if (startSession.matchFulfilled(action)) {
-        dispatch(
-          api.util.updateQueryData('getHome', undefined, home => {
-            home.activeSession ??= action.payload;
-          }),
-        );
       }
       let workout = findRunningWorkout(getState());
       if (

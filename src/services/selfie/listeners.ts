@@ -4,6 +4,7 @@ import {leagueAccessEnded, sessionStarted} from '../../core/actions';
 import type {AppThunk, StartListening} from '../../core/types';
 import {showErrorToast, showToast} from '../../utils/toast';
 import {api, isTemporaryError, listLeagueTags, type Selfie} from '../api';
+import {applySelfie} from '../api/cachePatches';
 import {sendRequest} from '../api/sendRequest';
 import {selectServerTime} from '../sync/connectionSlice';
 import {RETRY_OPTIONS} from '../sync/ServerSocket';
@@ -66,6 +67,7 @@ const attemptUpload =
           {endpointName: 'getRequest', arg: {requestId}, value: data.session},
         ]),
       );
+      dispatch(applySelfie(data));
       showToast('success', 'Selfie sent');
     } else {
       showErrorToast(error);

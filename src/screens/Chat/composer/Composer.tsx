@@ -1,6 +1,6 @@
 import type {RefObject} from 'react';
 import {StyleSheet, View, type TextInput} from 'react-native';
-import {ConfirmSheet, IconButton, Text} from '../../../components';
+import {ConfirmSheet, ErrorText, IconButton, Text} from '../../../components';
 import {useAppDispatch, useAppSelector} from '../../../core/hooks';
 import {useServices} from '../../../core/ServicesContext';
 import {draftChanged, type Draft} from '../../../services/chat/draftsSlice';
@@ -30,10 +30,8 @@ const LengthNotice = ({draft}: {draft: Draft}) => {
     return null;
   }
   return remainingCount < 0 ? (
-    <Text role="alert" variant="caption" color="error" isCentered>
-      {formatCount(-remainingCount, 'character')} too long. The limit is{' '}
-      {TEXT_LIMITS.message.toLocaleString()}.
-    </Text>
+    <ErrorText
+      isCentered>{`${formatCount(-remainingCount, 'character')} too long. The limit is ${TEXT_LIMITS.message.toLocaleString()}.`}</ErrorText>
   ) : (
     <Text variant="caption" color="onSurfaceVariant" isCentered>
       {formatCount(remainingCount, 'character')} left

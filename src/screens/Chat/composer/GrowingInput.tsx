@@ -4,6 +4,7 @@ import {Text} from '../../../components';
 import {typography, useColors} from '../../../theme';
 
 const MAX_LINE_COUNT = 5;
+const VERTICAL_PADDING = 11;
 
 /** A multiline input that is as tall as its text, up to `MAX_LINE_COUNT` lines. */
 export const GrowingInput = (props: TextInputProps & {ref: Ref<TextInput>}) => {
@@ -32,7 +33,14 @@ export const GrowingInput = (props: TextInputProps & {ref: Ref<TextInput>}) => {
 };
 
 const styles = StyleSheet.create({
-  container: {flex: 1, marginVertical: 11},
-  copy: {opacity: 0},
-  input: {...typography.body, padding: 0, paddingTop: 0, outlineWidth: 0},
+  container: {flex: 1},
+  copy: {opacity: 0, marginVertical: VERTICAL_PADDING},
+  input: {
+    ...typography.body,
+    paddingHorizontal: 0,
+    paddingTop: VERTICAL_PADDING,
+    paddingBottom: VERTICAL_PADDING,
+    includeFontPadding: false,
+    outlineWidth: 0,
+  },
 });

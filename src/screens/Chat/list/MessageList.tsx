@@ -11,7 +11,7 @@ import {
   useState,
   type Ref,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useAppDispatch} from '../../../core/hooks';
 import {messageSeen} from '../../../services/chat/chatSlice';
@@ -144,7 +144,7 @@ export const MessageList = ({
         onScroll={endTracking.onScroll}
         onContentSizeChange={endTracking.onContentSizeChange}
         onScrollBeginDrag={holdPosition}
-        keyboardDismissMode="interactive"
+        keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'on-drag'}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View style={styles.header}>

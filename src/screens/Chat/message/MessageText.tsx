@@ -46,7 +46,7 @@ export const MessageText = ({
     }
   };
   return (
-    <Text color={isOwn ? 'onPrimary' : 'onSurface'}>
+    <Text color={isOwn ? 'onPrimary' : 'onSurface'} isUserText>
       {segments.map(renderSegment)}
     </Text>
   );

@@ -13,6 +13,7 @@ export const useMessageActions = (content: RowContent, segments: Segment[]) => {
   const navigation = useNavigation();
   const {playHaptic} = useServices();
   const {
+    leagueId,
     userId,
     getPerson,
     openSheet,
@@ -32,7 +33,7 @@ export const useMessageActions = (content: RowContent, segments: Segment[]) => {
     }
   };
   const viewPhoto =
-    image && (() => navigation.navigate('ImageViewer', {image}));
+    image && (() => navigation.navigate('ImageViewer', {leagueId, image}));
   const showOriginal =
     replyTo?.state === 'visible' ? () => jumpToMessage(replyTo.id) : undefined;
 
