@@ -60,6 +60,9 @@ func newDevServer(ctx context.Context, s settings) (*devServer, error) {
 	if server.app, err = app.New(ctx, cfg, dependencies); err != nil {
 		return nil, err
 	}
+	if err := server.app.PingRedis(ctx); err != nil {
+		return nil, err
+	}
 	server.registerRoutes(server.app.Engine.Group("/dev"))
 
 	if !s.StartTime.IsZero() {

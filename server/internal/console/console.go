@@ -81,7 +81,7 @@ func handleErrors(handle func(c *gin.Context) error) gin.HandlerFunc {
 			renderSignIn(c, http.StatusUnauthorized, "Sign-in didn’t finish", "It was canceled or took too long. Please try again.")
 		case api.ErrorCodeUnavailable:
 			_ = c.Error(err) // Recorded for the request log.
-			renderSignIn(c, http.StatusServiceUnavailable, "Sign-in is unavailable", "The sign-in provider didn’t answer. Try again in a moment.")
+			renderSignIn(c, http.StatusServiceUnavailable, "Temporarily unavailable", "The sign-in provider or the database didn’t answer. Try again in a moment.")
 		default:
 			_ = c.Error(err)
 			renderFailure(c, http.StatusInternalServerError, "Something went wrong", "Please try again in a moment.")

@@ -117,7 +117,7 @@ export const MemberMenu = ({
         onClose={clearChoice}
       />
       <ConfirmSheet
-        isOpen={choice?.action === 'transfer'}
+        isOpen={league.role === 'owner' && choice?.action === 'transfer'}
         icon="crown-outline"
         title={`Make ${subjectName} the owner?`}
         message="They’ll set the goal and manage invites and members. You stay in the league, but only they can hand it back."
@@ -126,7 +126,7 @@ export const MemberMenu = ({
         onClose={clearChoice}
       />
       <ConfirmSheet
-        isOpen={choice?.action === 'remove'}
+        isOpen={league.role === 'owner' && choice?.action === 'remove'}
         icon="account-remove-outline"
         title={`Remove ${subjectName}?`}
         message="They lose access right away and can’t rejoin. The invite code changes too."

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {Button, ListRow} from '../../components';
+import {useAppSelector} from '../../core/hooks';
 import {describeError} from '../../services/api';
 import {spacing} from '../../theme';
 import {LegalNotice} from './LegalNotice';
@@ -10,10 +11,20 @@ import {useSignIn} from './useSignIn';
 export const SignInPanel = () => {
   const {optionsQuery, pendingProviderId, isSuspended, signInWith} =
     useSignIn();
+  // Sign-out forgets the user, and a 401 does not.
+  const wasSignedOut = useAppSelector(state => state.session.userId !== null);
 
   if (optionsQuery.data) {
     return (
       <>
+        {wasSignedOut && !isSuspended && (
+          <ListRow
+            icon="lock-clock"
+            tone="warning"
+            title="You’ve been signed out"
+            subtitle="Sign in again to pick up where you left off."
+          />
+        )}
         {isSuspended && (
           <ListRow
             icon="account-lock-outline"

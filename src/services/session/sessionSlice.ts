@@ -54,6 +54,8 @@ export const sessionSlice = createSlice({
         ...state,
         status: 'signedOut',
         accessToken: null,
+        // A restored database can hold a lower version.
+        visibilityVersion: null,
       }))
       .addCase(accountDataErased, () => ({
         ...initialState,
