@@ -54,7 +54,7 @@ func (s *Service) RegisterDevice(ctx context.Context, session model.AuthSession,
 
 func listDevices(db *gorm.DB, userIDs []uuid.UUID) ([]device, error) {
 	var devices []device
-	err := db.Find(&devices, "user_id"+matchAny, joinIDs(userIDs)).Error
+	err := db.Find(&devices, "user_id = ANY (?)", database.ToArray(userIDs)).Error
 	return devices, err
 }
 
@@ -66,11 +66,11 @@ func countBadges(db *gorm.DB, userIDs []uuid.UUID) (map[uuid.UUID]int, error) {
 		UnreadCount int
 	}
 	var badges []badge
-	ids := joinIDs(userIDs)
+	ids := database.ToArray(userIDs)
 	// A league's messages are read once, not once per member.
 	err := db.Raw(`WITH readers AS (
 			SELECT league_id, user_id, last_read_sequence FROM memberships
-			WHERE status = 'active' AND chat_alert_mode <> 'muted' AND user_id`+matchAny+`
+			WHERE status = 'active' AND chat_alert_mode <> 'muted' AND user_id = ANY (?)
 		), newest AS MATERIALIZED (
 			SELECT page.* FROM (SELECT league_id, min(last_read_sequence) AS position FROM readers GROUP BY league_id) AS slowest,
 			LATERAL (
@@ -80,8 +80,8 @@ func countBadges(db *gorm.DB, userIDs []uuid.UUID) (map[uuid.UUID]int, error) {
 		), counts AS (
 			SELECT user_id, least(count(*), ?) AS unread_count FROM readers JOIN newest USING (league_id)
 			WHERE sequence > last_read_sequence AND sender_id <> user_id
-				AND (user_id, sender_id) NOT IN (SELECT blocker_id, blocked_id FROM blocks WHERE blocker_id`+matchAny+`)
-				AND (user_id, newest.id) NOT IN (SELECT reporter_id, target_id FROM reports WHERE reporter_id`+matchAny+`)
+				AND (user_id, sender_id) NOT IN (SELECT blocker_id, blocked_id FROM blocks WHERE blocker_id = ANY (?))
+				AND (user_id, newest.id) NOT IN (SELECT reporter_id, target_id FROM reports WHERE reporter_id = ANY (?))
 			GROUP BY user_id, league_id
 		) SELECT user_id, sum(unread_count)::int AS unread_count FROM counts GROUP BY user_id`,
 		ids, maxCountedMessages, maxUnreadCount, ids, ids).Scan(&badges).Error

@@ -25,9 +25,6 @@ const (
 
 // enqueueBatch does not block. A batch that does not fit is retried when its lease ends.
 func (s *Service) enqueueBatch(batch preparedBatch) {
-	if len(batch.pushes) == 0 {
-		return
-	}
 	select {
 	case s.queue <- batch:
 	default:

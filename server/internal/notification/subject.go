@@ -7,7 +7,6 @@ package notification
 
 import (
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -16,6 +15,7 @@ import (
 
 	"sweatproof/server/api"
 	"sweatproof/server/internal/access"
+	"sweatproof/server/internal/database"
 	"sweatproof/server/internal/event"
 	"sweatproof/server/internal/model"
 	"sweatproof/server/internal/workout"
@@ -92,14 +92,6 @@ func listRefIDs(events []model.LeagueEvent, matches func(model.LeagueEvent) bool
 	return lo.FilterMap(events, func(entry model.LeagueEvent, _ int) (uuid.UUID, bool) { return entry.RefID, matches(entry) })
 }
 
-// matchAny is "column IN ids" with one parameter, so that the driver prepares
-// one statement for every number of ids.
-const matchAny = " = ANY (string_to_array(?, ',')::uuid[])"
-
-func joinIDs(ids []uuid.UUID) string {
-	return strings.Join(uuid.UUIDs(ids).Strings(), ",")
-}
-
 type workoutState struct {
 	// sessions is keyed by the id of the session, of its request and of its selfie.
 	sessions        map[uuid.UUID]model.Session
@@ -119,20 +111,20 @@ func loadWorkoutState(db *gorm.DB, leagues []access.League, refIDs []uuid.UUID) 
 		return state, nil
 	}
 	var comments []model.Comment
-	if err := db.Find(&comments, "NOT deleted AND NOT hidden AND id"+matchAny, joinIDs(refIDs)).Error; err != nil {
+	if err := db.Find(&comments, "NOT deleted AND NOT hidden AND id = ANY (?)", database.ToArray(refIDs)).Error; err != nil {
 		return state, err
 	}
 	state.comments = lo.KeyBy(comments, func(comment model.Comment) uuid.UUID { return comment.ID })
 	for _, comment := range comments {
 		refIDs = append(refIDs, comment.SelfieID)
 	}
-	ids := joinIDs(refIDs)
+	ids := database.ToArray(refIDs)
 
 	var sessions []model.Session
 	err := workout.QuerySessions(db).Where(`sessions.id IN (
-		SELECT id FROM sessions WHERE id`+matchAny+`
-		UNION SELECT session_id FROM selfie_requests WHERE id`+matchAny+`
-		UNION SELECT session_id FROM selfies WHERE NOT hidden AND id`+matchAny+`)`, ids, ids, ids).Find(&sessions).Error
+		SELECT id FROM sessions WHERE id = ANY (?)
+		UNION SELECT session_id FROM selfie_requests WHERE id = ANY (?)
+		UNION SELECT session_id FROM selfies WHERE NOT hidden AND id = ANY (?))`, ids, ids, ids).Find(&sessions).Error
 	if err != nil {
 		return state, err
 	}
@@ -146,12 +138,12 @@ func loadWorkoutState(db *gorm.DB, leagues []access.League, refIDs []uuid.UUID) 
 		}
 	}
 
-	leagueIDs := joinIDs(lo.Map(leagues, func(league access.League, _ int) uuid.UUID { return league.ID }))
-	if err := db.Find(&state.reports, "league_id"+matchAny+" AND target_id"+matchAny, leagueIDs, ids).Error; err != nil {
+	leagueIDs := database.ToArray(lo.Map(leagues, func(league access.League, _ int) uuid.UUID { return league.ID }))
+	if err := db.Find(&state.reports, "league_id = ANY (?) AND target_id = ANY (?)", leagueIDs, ids).Error; err != nil {
 		return state, err
 	}
 	err = db.Table("memberships").Joins("JOIN users ON users.id = user_id").
-		Where("NOT workout_notif AND league_id"+matchAny, leagueIDs).Pluck("user_id", &state.disabledUserIDs).Error
+		Where("NOT workout_notif AND league_id = ANY (?)", leagueIDs).Pluck("user_id", &state.disabledUserIDs).Error
 	return state, err
 }
 
