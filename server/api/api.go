@@ -4,6 +4,7 @@ package api
 import (
 	_ "embed"
 	"fmt"
+	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
 )
@@ -13,11 +14,12 @@ import (
 //go:embed openapi.yaml
 var contractYAML []byte
 
-// LoadContract parses the embedded openapi.yaml.
-func LoadContract() (*openapi3.T, error) {
+// LoadContract parses the embedded openapi.yaml once. Callers share the result
+// and must not change it.
+var LoadContract = sync.OnceValues(func() (*openapi3.T, error) {
 	contract, err := openapi3.NewLoader().LoadFromData(contractYAML)
 	if err != nil {
 		return nil, fmt.Errorf("load openapi.yaml: %w", err)
 	}
 	return contract, nil
-}
+})

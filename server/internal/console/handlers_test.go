@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"net/url"
 	"regexp"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -24,6 +25,7 @@ func findMatches(pattern, page string) []string {
 func TestTypedTextStaysTextOnEveryPage(t *testing.T) {
 	t.Parallel()
 	const typed = "<script>\"'=1+1\n{{.}}</script>"
+	joinLines := strings.NewReplacer("\n", " ") // Names are stored on one line.
 	server := newServer(t)
 	input := apptest.NewLeagueInput()
 	input.Name = typed
@@ -38,7 +40,7 @@ func TestTypedTextStaysTextOnEveryPage(t *testing.T) {
 		page := moderator.GetHTML(path)
 
 		assert.NotContains(t, page, "<script", path)
-		assert.Contains(t, html.UnescapeString(page), typed, path)
+		assert.Contains(t, joinLines.Replace(html.UnescapeString(page)), joinLines.Replace(typed), path)
 	}
 }
 
