@@ -25,6 +25,7 @@ export const baseConfig: PlaywrightTestConfig = {
   globalSetup: require.resolve('./globalSetup'),
   outputDir: path.join(PROJECT_DIRECTORY, 'test-results'),
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
