@@ -87,6 +87,8 @@ func (a *App) serveHandler(ctx context.Context, listener net.Listener, handler h
 		a.Logger.WarnContext(ctx, "closing unfinished requests", "timeout", shutdownTimeout.String())
 		err = server.Close()
 	}
-	<-served
+	if serveErr := <-served; !errors.Is(serveErr, http.ErrServerClosed) {
+		return errors.Join(err, serveErr)
+	}
 	return err
 }
