@@ -16,7 +16,7 @@ import (
 const (
 	// sendQueueCount is the number of batches in progress at most. A league
 	// always uses the same queue, so batches do not compete for its lock.
-	sendQueueCount = 2
+	sendQueueCount = 4
 	// maxBatchSize stays below the number of frames that a socket may be behind.
 	maxBatchSize = 200
 	batchTimeout = 5 * time.Second

@@ -37,9 +37,13 @@ func (s *Scheduler) HandleCommit(_ context.Context, commit event.Commit) {
 		if slices.ContainsFunc(changed.Events, isWorkoutEvent) {
 			s.EnqueueTask(changed.League.ID)
 		} else if slices.ContainsFunc(changed.Events, isChatEvent) {
-			s.chatLeagueIDsBySlot[model.FindPartition(changed.League.ID, chatSlotCount)].Store(changed.League.ID, struct{}{})
+			s.findSlot(changed.League.ID).Store(changed.League.ID, struct{}{})
 		}
 	}
+}
+
+func (s *Scheduler) findSlot(leagueID uuid.UUID) *sync.Map {
+	return &s.chatLeagueIDsBySlot[model.FindPartition(leagueID, chatSlotCount)]
 }
 
 // Run dispatches the leagues with new chat messages until ctx is canceled.
@@ -64,8 +68,13 @@ func (s *Scheduler) Run(ctx context.Context) error {
 	}
 }
 
-// DispatchPendingLeagues is the scan that makes up for lost tasks and failed dispatches.
+// DispatchPendingLeagues is the scan that makes up for lost tasks and failed
+// dispatches. It leaves a league that is waiting for its slot to Run.
 func (s *Scheduler) DispatchPendingLeagues(ctx context.Context) error {
 	leagueIDs, err := s.Service.ListPendingLeagues(ctx)
+	leagueIDs = slices.DeleteFunc(leagueIDs, func(leagueID uuid.UUID) bool {
+		_, isWaiting := s.findSlot(leagueID).Load(leagueID)
+		return isWaiting
+	})
 	return errors.Join(err, s.Service.DispatchLeagues(ctx, leagueIDs))
 }

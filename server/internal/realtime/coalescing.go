@@ -2,11 +2,15 @@ package realtime
 
 import (
 	"bufio"
+	"bytes"
 	"net"
 	"net/http"
+	"sync"
 )
 
 const maxCoalescedBytes = 16 << 10
+
+var pendingBuffers = sync.Pool{New: func() any { return new(bytes.Buffer) }}
 
 // coalescingConn sends the frames that are queued together in one system call.
 // It never waits for a frame that is not queued yet.
@@ -14,20 +18,21 @@ type coalescingConn struct {
 	net.Conn
 	// hasNextFrame reports whether another call of Write is certain to follow.
 	hasNextFrame func() bool
-	// pending needs no lock, because websocket.Conn serializes its writes.
-	pending []byte
+	// pending is nil between bursts. It needs no lock, because websocket.Conn serializes its writes.
+	pending *bytes.Buffer
 }
 
 func (c *coalescingConn) Write(data []byte) (int, error) {
-	canDefer := c.hasNextFrame() && len(c.pending)+len(data) < maxCoalescedBytes
-	if !canDefer && c.pending == nil {
-		return c.Conn.Write(data)
+	if c.pending == nil {
+		c.pending = pendingBuffers.Get().(*bytes.Buffer)
 	}
-	c.pending = append(c.pending, data...)
-	if canDefer {
+	c.pending.Write(data)
+	if c.hasNextFrame() && c.pending.Len() < maxCoalescedBytes {
 		return len(data), nil
 	}
-	_, err := c.Conn.Write(c.pending)
+	_, err := c.pending.WriteTo(c.Conn)
+	c.pending.Reset()
+	pendingBuffers.Put(c.pending)
 	c.pending = nil
 	if err != nil {
 		return 0, err
