@@ -46,6 +46,7 @@ const proxy: Record<string, ProxyOptions> = {
 const unwrapRequiredImages: Plugin = {
   name: 'unwrap-required-images',
   apply: 'build',
+  enforce: 'pre',
   transform: (code, id) =>
     id.includes('rn-emoji-keyboard')
       ? {

@@ -49,8 +49,8 @@ func Run(ctx context.Context, target Target, now time.Time) error {
 		credentials: map[member]api.Credentials{},
 	}
 	s.scheduleAccounts()
-	dawnPatrol := s.scheduleLeague(dawnPatrolPlan)
-	officeLifters := s.scheduleLeague(officeLiftersPlan)
+	dawnPatrol := s.scheduleLeague(dawnPatrolPlan, s.firstWeek.StartsAt.Add(time.Minute))
+	officeLifters := s.scheduleLeague(officeLiftersPlan, s.firstWeek.StartsAt.Add(2*time.Minute))
 	s.scheduleLastHour(dawnPatrol)
 	s.scheduleChat(dawnPatrol, dawnPatrolChat)
 	s.scheduleChat(officeLifters, officeLiftersChat)

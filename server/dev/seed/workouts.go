@@ -34,9 +34,9 @@ type comment struct {
 }
 
 // scheduleLeague returns a league that is filled in when its creation step runs.
-func (s *seeder) scheduleLeague(plan leaguePlan) *api.League {
+func (s *seeder) scheduleLeague(plan leaguePlan, createdAt time.Time) *api.League {
 	league := new(api.League)
-	s.schedule(s.firstWeek.StartsAt.Add(time.Minute), func() {
+	s.schedule(createdAt, func() {
 		*league = send[api.League](s, plan.routines[0].member, http.MethodPost, "/leagues", api.LeagueInput{
 			Name:         plan.name,
 			WeeklyGoal:   plan.weeklyGoal,

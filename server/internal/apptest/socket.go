@@ -2,10 +2,12 @@ package apptest
 
 import (
 	"encoding/json"
+	"errors"
 	"io"
 	"net/http"
 	"strings"
 	"sync"
+	"syscall"
 	"testing"
 	"time"
 
@@ -153,6 +155,10 @@ func (s *Socket) WaitForClose() int {
 	s.t.Helper()
 	for {
 		if _, err := s.readData(); err != nil {
+			// A client that answers a buffered ping writes to a connection that is already closed.
+			if errors.Is(err, syscall.ECONNRESET) || errors.Is(err, syscall.EPIPE) {
+				return websocket.CloseAbnormalClosure
+			}
 			var closeError *websocket.CloseError
 			require.ErrorAs(s.t, err, &closeError)
 			return closeError.Code

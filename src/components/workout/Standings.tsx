@@ -58,7 +58,7 @@ export const Standings = ({
                 {formatSubject(member, viewerId)}
               </Text>
               {progress.away && (
-                <Badge label="Away" tone="neutral" icon="airplane" />
+                <Badge label="Away" tone="neutral" icon="beach" />
               )}
               {progress.pendingCount > 0 && !progress.extraPending && (
                 <Badge

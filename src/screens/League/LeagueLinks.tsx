@@ -58,7 +58,7 @@ export const LeagueLinks = ({dashboard}: {dashboard: Dashboard}) => {
           />
         )}
         <ListRow
-          icon="airplane"
+          icon="beach"
           title="Away weeks"
           subtitle={
             awayCount > 0
