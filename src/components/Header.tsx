@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
     minHeight: 62,
+    paddingVertical: 6,
     paddingHorizontal: 10,
   },
   title: {flex: 1, marginHorizontal: 4},

@@ -16,7 +16,7 @@ export const BlockSheet = ({person, onClose}: BlockSheetProps) => {
       isOpen={person !== null}
       icon="cancel"
       title={`Block ${formatName(person ?? undefined)}?`}
-      message="You won’t see their messages or comments, and neither of you can ask the other for a selfie. They won’t be told."
+      message="You won’t see their messages, comments or selfies, and neither of you can ask the other for a selfie. They won’t be told."
       confirmLabel="Block"
       isDestructive
       onConfirm={() => person && blockPerson(person)}

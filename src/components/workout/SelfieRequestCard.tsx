@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Avatar, Button, Countdown, CountdownBar, Gradient, Text} from '..';
 import {useAppSelector} from '../../core/hooks';
 import {useHasPassed} from '../../hooks/useHasPassed';
@@ -7,6 +7,9 @@ import type {SelfieRequest, Session} from '../../services/api';
 import {formatRequestTitle} from '../../services/notifications/activeSession';
 import {radius, spacing, useColors} from '../../theme';
 import {formatTime} from '../../utils/time';
+
+/** With less room than this for the text, the countdown moves below it. */
+const MIN_TEXT_WIDTH = 96;
 
 interface SelfieRequestCardProps {
   session: Session;
@@ -20,6 +23,7 @@ export const SelfieRequestCard = ({
 }: SelfieRequestCardProps) => {
   const colors = useColors();
   const openCamera = useOpenRequest(session, request);
+  const {fontScale} = useWindowDimensions();
   const isOverdue = useHasPassed(request.deadlineAt);
   const isSending = useAppSelector(
     ({pendingSelfie: {selfie}}) =>
@@ -34,7 +38,7 @@ export const SelfieRequestCard = ({
       <Gradient stops={['requestStart', 'requestEnd']} isHorizontal />
       <View style={styles.row}>
         {request.requester && <Avatar person={request.requester} />}
-        <View style={styles.text}>
+        <View style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           <Text role="heading" variant="title" color="onDark">
             {formatRequestTitle(request)}
           </Text>
@@ -66,6 +70,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  row: {flexDirection: 'row', alignItems: 'center', gap: 10},
-  text: {flex: 1},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: 10,
+  },
+  text: {flexGrow: 1, flexShrink: 1},
 });

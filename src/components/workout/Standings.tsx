@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   Avatar,
   Badge,
@@ -14,6 +14,8 @@ import {useUserId} from '../../hooks/useUserId';
 import type {Progress, Standing} from '../../services/api';
 import {spacing} from '../../theme';
 import {formatSubject} from '../../utils/text';
+
+const MIN_NAME_WIDTH = 60;
 
 const describeProgress = ({
   count,
@@ -40,6 +42,7 @@ export const Standings = ({
   standings: Standing[];
 }) => {
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
   const viewerId = useUserId();
   return (
     <Card style={styles.card}>
@@ -54,7 +57,10 @@ export const Standings = ({
           <Avatar person={member} size={38} />
           <View style={styles.details}>
             <View style={styles.summary}>
-              <Text variant="label" numberOfLines={1} style={styles.name}>
+              <Text
+                variant="label"
+                numberOfLines={1}
+                style={[styles.name, {flexBasis: MIN_NAME_WIDTH * fontScale}]}>
                 {formatSubject(member, viewerId)}
               </Text>
               {progress.away && (
@@ -93,5 +99,5 @@ const styles = StyleSheet.create({
     columnGap: 6,
     minHeight: 26,
   },
-  name: {flexGrow: 1, flexBasis: 60},
+  name: {flexGrow: 1},
 });

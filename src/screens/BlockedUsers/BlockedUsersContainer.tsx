@@ -52,8 +52,8 @@ const BlockedPeople = ({people}: {people: Person[]}) => {
         ))}
       </ListCard>
       <Text variant="caption" color="onSurfaceVariant" style={styles.note}>
-        You don’t see their messages or comments, and they can’t ask you for a
-        selfie. They aren’t told when you block or unblock them.
+        You don’t see their messages, comments or selfies, and they can’t ask
+        you for a selfie. They aren’t told when you block or unblock them.
       </Text>
     </>
   );

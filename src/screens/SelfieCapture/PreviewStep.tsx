@@ -76,6 +76,11 @@ export const PreviewStep = ({
 
 const styles = StyleSheet.create({
   status: {gap: spacing.gap, paddingHorizontal: spacing.screen},
-  actions: {flexDirection: 'row', gap: spacing.gap},
-  action: {flex: 1},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingVertical: 8,
+    gap: spacing.gap,
+  },
+  action: {flexGrow: 1, minWidth: '45%'},
 });
