@@ -89,7 +89,7 @@ export const Page = ({children, onRefresh, footer}: PageProps) => {
 };
 
 /** The bottom of a pushed screen, which rises with the keyboard. */
-export const Footer = ({
+const Footer = ({
   children,
   onHeight,
 }: {

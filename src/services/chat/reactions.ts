@@ -3,7 +3,7 @@ import type {Reactions} from '../api/api.gen';
 const removeSelectors = (emoji: string) => emoji.replaceAll('\uFE0F', '');
 
 /** The key under which `reactions` has `emoji`, with or without U+FE0F. */
-export const findReactionKey = (reactions: Reactions, emoji: string) =>
+const findReactionKey = (reactions: Reactions, emoji: string) =>
   Object.keys(reactions).find(
     key => removeSelectors(key) === removeSelectors(emoji),
   ) ?? emoji;
