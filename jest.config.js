@@ -15,6 +15,8 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   testMatch: ['**/*.test.{js,ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/(android|build|ios|server|vendor)/'],
   setupFiles: [
