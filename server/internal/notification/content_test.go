@@ -180,3 +180,18 @@ func TestBadgeSumsTheUnreadCountsOfUnmutedLeagues(t *testing.T) {
 	assert.Equal(t, 101, badgeCount)
 	assert.Equal(t, f.Member.GetUnreadCount(f.League)+f.Member.GetUnreadCount(busy), badgeCount)
 }
+
+func TestTypedTextStaysTextInANotification(t *testing.T) {
+	t.Parallel()
+	const typedName = `<script>"'=1+1 %s`
+	const typedText = "<script>\"'=1+1\n{{.}} %s</script>"
+	f := newFixture(t)
+	f.Owner.Patch("/me", api.UserUpdate{DisplayName: new(typedName)}).RequireSuccess()
+
+	f.Owner.SendMessage(f.League, typedText)
+
+	pushed := f.listPushed(f.Member)
+	require.Len(t, pushed, 1)
+	assert.Equal(t, typedName+" · Dawn Patrol", pushed[0].Title)
+	assert.Equal(t, typedText, pushed[0].Body)
+}
