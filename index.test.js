@@ -1,4 +1,5 @@
-// Boots the phone's entry point with only the native libraries mocked.
+// Boots the phone's entry point with only the native libraries mocked. Jest runs
+// this file once with the modules of iOS and once with those of Android.
 import {startApiServer} from './dev/testing/apiServer';
 import {
   createAccessToken,
@@ -124,11 +125,10 @@ afterEach(() => {
 });
 
 /** Runs index.js in a new module registry and renders the component that it registers. */
-const bootApp = platform => {
-  const {AppRegistry, Platform} = require('react-native');
+const bootApp = () => {
+  const {AppRegistry} = require('react-native');
   const testingLibrary = require('@testing-library/react-native/pure');
   global.IS_REACT_ACT_ENVIRONMENT = true;
-  Platform.OS = platform;
   require('react-native-config').API_URL = server.url;
   const registerComponent = jest
     .spyOn(AppRegistry, 'registerComponent')
@@ -148,54 +148,51 @@ const bootApp = platform => {
   return {...testingLibrary, view};
 };
 
-test.each(['ios', 'android'])(
-  'signs in and answers a selfie request on %s',
-  async platform => {
-    const {act, fireEvent, view} = bootApp(platform);
-    const pressButton = async name => {
-      const button = await view.findByRole(
-        'button',
-        {name, disabled: false},
-        {timeout: 30_000},
-      );
-      await act(async () => fireEvent.press(button));
-    };
-
-    await pressButton('Continue with Example');
-    await view.findByText('Dawn Patrol', {}, {timeout: 30_000});
-    expect(sockets[0].options.headers.Authorization).toBe(
-      `Bearer ${ACCESS_TOKEN}`,
+test('signs in and answers a selfie request', async () => {
+  const {act, fireEvent, view} = bootApp();
+  const pressButton = async name => {
+    const button = await view.findByRole(
+      'button',
+      {name, disabled: false},
+      {timeout: 30_000},
     );
+    await act(async () => fireEvent.press(button));
+  };
 
-    Object.assign(
-      server.routes,
-      createRoutes(createDashboard({activeSession: createRequestedSession()})),
-    );
-    const event = {
-      type: 'request.created',
-      leagueId: LEAGUE_ID,
-      sequence: 3,
-      refId: 'request-1',
-    };
-    await act(async () => {
-      sockets[0].onopen();
-      sockets[0].onmessage({data: JSON.stringify(event)});
-    });
-    await pressButton('Take selfie');
-    await pressButton('Take photo');
-    await pressButton('Submit');
+  await pressButton('Continue with Example');
+  await view.findByText('Dawn Patrol', {}, {timeout: 30_000});
+  expect(sockets[0].options.headers.Authorization).toBe(
+    `Bearer ${ACCESS_TOKEN}`,
+  );
 
-    expect(
-      await view.findByText('In review', {}, {timeout: 30_000}),
-    ).toBeTruthy();
-    const [sourceUri, storedPath] = require('@dr.pogodin/react-native-fs')
-      .moveFile.mock.lastCall;
-    expect(sourceUri).toBe('file:///cache/resized.jpg');
-    expect(require('@dr.pogodin/react-native-fs').unlink).toHaveBeenCalledWith(
-      storedPath,
-    );
-    expect(
-      server.listRequests('POST /requests/request-1/selfie'),
-    ).toMatchObject([{body: expect.stringContaining('front')}]);
-  },
-);
+  Object.assign(
+    server.routes,
+    createRoutes(createDashboard({activeSession: createRequestedSession()})),
+  );
+  const event = {
+    type: 'request.created',
+    leagueId: LEAGUE_ID,
+    sequence: 3,
+    refId: 'request-1',
+  };
+  await act(async () => {
+    sockets[0].onopen();
+    sockets[0].onmessage({data: JSON.stringify(event)});
+  });
+  await pressButton('Take selfie');
+  await pressButton('Take photo');
+  await pressButton('Submit');
+
+  expect(
+    await view.findByText('In review', {}, {timeout: 30_000}),
+  ).toBeTruthy();
+  const [sourceUri, storedPath] = require('@dr.pogodin/react-native-fs')
+    .moveFile.mock.lastCall;
+  expect(sourceUri).toBe('file:///cache/resized.jpg');
+  expect(require('@dr.pogodin/react-native-fs').unlink).toHaveBeenCalledWith(
+    storedPath,
+  );
+  expect(server.listRequests('POST /requests/request-1/selfie')).toMatchObject([
+    {body: expect.stringContaining('front')},
+  ]);
+});

@@ -12,12 +12,17 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
+const createProject = (platform, testPattern) => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   resolver: 'react-native-reanimated/jest/resolver',
-  // The default leaves one core idle, which is half of a small CI machine.
-  maxWorkers: '100%',
-  testMatch: ['**/*.test.{js,ts,tsx}'],
+  // Metro's entry point. Gesture Handler imports from it, so Jest's default
+  // would load a second copy of Reanimated.
+  moduleNameMapper: {
+    '^react-native-reanimated$': 'react-native-reanimated/src/index',
+  },
+  testMatch: [testPattern],
   modulePathIgnorePatterns: ['<rootDir>/(android|build|ios|server|vendor)/'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
@@ -29,6 +34,13 @@ module.exports = {
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+});
+
+module.exports = {
+  projects: [
+    createProject('ios', '**/*.test.{js,ts,tsx}'),
+    createProject('android', '<rootDir>/index.test.js'),
   ],
   // React Native loads modules lazily, so on a cold cache the first render
   // includes their transformation.

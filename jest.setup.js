@@ -1,5 +1,5 @@
 /* global jest */
-require('react-native-reanimated').setUpTests();
+require('jest-fail-on-console')();
 
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
