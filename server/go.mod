@@ -23,7 +23,7 @@ require (
 	github.com/peterldowns/pgtestdb v0.1.1
 	github.com/pressly/goose/v3 v3.30.2
 	github.com/prometheus/client_golang v1.25.0
-	github.com/redis/go-redis/v9 v9.24.0
+	github.com/redis/go-redis/v9 v9.22.0 // v9.24.0 adds 3 s to the compilation of each package that reaches its types.
 	github.com/rivo/uniseg v0.4.7
 	github.com/samber/lo v1.53.0
 	github.com/stretchr/testify v1.12.1

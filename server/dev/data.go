@@ -60,8 +60,8 @@ func dropTaskQueue(ctx context.Context, s settings) error {
 	defer client.Close()
 	// asynq's own DeleteQueue refuses while a killed worker holds a task, and keeps the statistics.
 	keys := client.Scan(ctx, 0, "asynq:{"+s.RedisNamespace+"}:*", 1000).Iterator()
-	for key := range keys.Vals(ctx) {
-		err = errors.Join(err, client.Del(ctx, key).Err())
+	for keys.Next(ctx) {
+		err = errors.Join(err, client.Del(ctx, keys.Val()).Err())
 	}
 	return errors.Join(err, keys.Err(), client.SRem(ctx, "asynq:queues", s.RedisNamespace).Err())
 }

@@ -108,8 +108,9 @@ func deleteRedisNamespace(t testing.TB, redisURL, namespace string) {
 	options, err := redis.ParseURL(redisURL)
 	require.NoError(t, err, "parse REDIS_URL")
 	client := redis.NewClient(options)
-	for key := range client.Scan(ctx, 0, "*"+namespace+"*", 1000).Iterator().Vals(ctx) {
-		client.Del(ctx, key)
+	keys := client.Scan(ctx, 0, "*"+namespace+"*", 1000).Iterator()
+	for keys.Next(ctx) {
+		client.Del(ctx, keys.Val())
 	}
 	client.SRem(ctx, "asynq:queues", namespace)
 	require.NoError(t, client.Close())
