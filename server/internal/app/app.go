@@ -7,14 +7,11 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
-	"net/url"
 
 	"github.com/gin-gonic/gin"
 	"github.com/jonboulle/clockwork"
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/redis/go-redis/v9"
-	"gocloud.dev/blob"
-	"gocloud.dev/blob/fileblob"
 	"gorm.io/gorm"
 
 	"sweatproof/server/internal/account"
@@ -126,23 +123,13 @@ func (a *App) connect(ctx context.Context) (err error) {
 	a.redis = redis.NewClient(redisOptions)
 	a.closers = append(a.closers, a.redis.Close)
 
-	bucket, err := openBucket(ctx, a.Config.StorageURL)
+	bucket, err := media.OpenBucket(ctx, a.Config.StorageURL)
 	if err != nil {
 		return fmt.Errorf("open STORAGE_URL: %w", err)
 	}
 	a.closers = append(a.closers, bucket.Close)
 	a.images = media.NewStore(a.DB, bucket, a.Clock)
 	return nil
-}
-
-// openBucket keeps a directory's temporary files inside it. Renaming them from
-// the system's temporary directory would fail on a mounted volume.
-func openBucket(ctx context.Context, storageURL string) (*blob.Bucket, error) {
-	if parsed, err := url.Parse(storageURL); err == nil && parsed.Scheme == fileblob.Scheme {
-		opener := fileblob.URLOpener{Options: fileblob.Options{NoTempDir: true}}
-		return opener.OpenBucketURL(ctx, parsed)
-	}
-	return blob.OpenBucket(ctx, storageURL)
 }
 
 func (a *App) wireCore(context.Context) (err error) {

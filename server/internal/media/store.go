@@ -32,7 +32,7 @@ type Store struct {
 	decodedPixels *semaphore.Weighted
 }
 
-// NewStore returns a Store over bucket.
+// NewStore returns a Store over a bucket from OpenBucket.
 func NewStore(db *gorm.DB, bucket *blob.Bucket, clock clockwork.Clock) *Store {
 	return &Store{db: db, bucket: bucket, clock: clock, decodedPixels: semaphore.NewWeighted(maxPixelCount)}
 }
@@ -115,10 +115,9 @@ func (s *Store) encode(ctx context.Context, upload Upload) (encodedImage, error)
 }
 
 func (s *Store) writeFiles(ctx context.Context, imageID uuid.UUID, encoded encodedImage) error {
-	options := &blob.WriterOptions{ContentType: "image/jpeg"}
 	err := errors.Join(
-		s.bucket.WriteAll(ctx, getKey(imageID, false), encoded.full, options),
-		s.bucket.WriteAll(ctx, getKey(imageID, true), encoded.thumbnail, options),
+		writeDurably(ctx, s.bucket, getKey(imageID, false), encoded.full),
+		writeDurably(ctx, s.bucket, getKey(imageID, true), encoded.thumbnail),
 	)
 	if err != nil {
 		return fmt.Errorf("%w: %w", apperror.New(api.ErrorCodeUnavailable, "image storage is not writable"), err)
