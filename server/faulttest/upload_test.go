@@ -15,6 +15,7 @@ import (
 
 	"sweatproof/server/api"
 	"sweatproof/server/internal/apptest"
+	"sweatproof/server/internal/requestbody"
 )
 
 // selfieCheck is a league whose member has been asked for a selfie.
@@ -22,7 +23,7 @@ type selfieCheck struct {
 	league   apptest.League
 	replicas []*replica
 	path     string
-	form     apptest.Form
+	form     requestbody.Form
 	d        *deployment
 }
 
@@ -34,7 +35,7 @@ func startSelfieCheck(d *deployment) selfieCheck {
 		league:   league,
 		replicas: startReplicas(d.t, league, league.Owner, league.Member),
 		path:     fmt.Sprintf("/requests/%s/selfie", request.ID),
-		form:     apptest.Form{Image: apptest.EncodeJPEG(320, 240), Fields: fields},
+		form:     requestbody.Form{Image: apptest.EncodeJPEG(320, 240), Fields: fields},
 		d:        d,
 	}
 }
@@ -42,7 +43,7 @@ func startSelfieCheck(d *deployment) selfieCheck {
 // startUpload sends half of the body, once the server has begun to read it.
 // finishUpload sends the rest.
 func (c selfieCheck) startUpload() (finishUpload func() (apptest.Response, error)) {
-	content, contentType := apptest.EncodeBody(c.form)
+	content, contentType := requestbody.Encode(c.form)
 	reader, writer := io.Pipe()
 	c.d.t.Cleanup(func() { _ = writer.Close() })
 	client := *c.league.Member

@@ -11,6 +11,7 @@ import (
 	"github.com/samber/lo"
 
 	"sweatproof/server/api"
+	"sweatproof/server/internal/requestbody"
 )
 
 const day = 24 * time.Hour
@@ -65,7 +66,7 @@ func (s *seeder) scheduleChat(league *api.League, lines []chatLine) {
 				}
 			}
 			if line.hasPhoto {
-				photo := upload{image: drawPortrait(line.sender, 2)}
+				photo := requestbody.Form{Image: drawPortrait(line.sender, 2)}
 				input.ImageID = new(send[api.Image](s, line.sender, http.MethodPost, leaguePath+"/images", photo).ID)
 			}
 			receipt := send[api.MessageReceipt](s, line.sender, http.MethodPost, leaguePath+"/messages", input)

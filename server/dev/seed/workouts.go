@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"sweatproof/server/api"
+	"sweatproof/server/internal/requestbody"
 )
 
 const (
@@ -126,9 +127,9 @@ func (s *seeder) scheduleWorkout(w workout) {
 		if s.err != nil {
 			return
 		}
-		selfie := send[api.Selfie](s, w.member, http.MethodPost, "/requests/"+session.Request.ID.String()+"/selfie", upload{
-			fields: map[string]string{"camera": string(api.CameraFront), "capturedAt": capturedAt.Format(time.RFC3339)},
-			image:  drawPortrait(w.member, w.startedAt.YearDay()+w.startedAt.Minute()),
+		selfie := send[api.Selfie](s, w.member, http.MethodPost, "/requests/"+session.Request.ID.String()+"/selfie", requestbody.Form{
+			Fields: map[string]string{"camera": string(api.CameraFront), "capturedAt": capturedAt.Format(time.RFC3339)},
+			Image:  drawPortrait(w.member, w.startedAt.YearDay()+w.startedAt.Minute()),
 		})
 		selfiePath = "/selfies/" + selfie.ID.String()
 	})

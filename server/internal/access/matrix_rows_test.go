@@ -8,6 +8,7 @@ import (
 
 	"sweatproof/server/api"
 	"sweatproof/server/internal/apptest"
+	"sweatproof/server/internal/requestbody"
 )
 
 // rule maps each refused role to its status.
@@ -48,7 +49,7 @@ var rows = []row{
 	{operationID: "getMe", rule: signedIn},
 	{operationID: "updateMe", rule: signedIn, buildBody: useBody(api.UserUpdate{DisplayName: new("Renamed")})},
 	{operationID: "deleteMe", rule: signedIn, invalidatesFixture: true},
-	{operationID: "setAvatar", rule: signedIn, buildBody: useBody(apptest.Form{Image: photo})},
+	{operationID: "setAvatar", rule: signedIn, buildBody: useBody(requestbody.Form{Image: photo})},
 	{operationID: "deleteAvatar", rule: signedIn},
 	{operationID: "listBlocks", rule: signedIn},
 	{operationID: "unblockUser", rule: signedIn},
@@ -85,7 +86,7 @@ var rows = []row{
 	{operationID: "startSession", rule: membersOnly, buildBody: useBody(api.SessionInput{ClientID: uuid.New()})},
 	{operationID: "requestSelfie", rule: membersOnly},
 	{operationID: "submitSelfie", rule: membersOnly, buildBody: func(f *fixture) any {
-		return apptest.Form{Image: photo, Fields: map[string]string{"camera": "front", "capturedAt": f.request.DeadlineAt.Format(time.RFC3339)}}
+		return requestbody.Form{Image: photo, Fields: map[string]string{"camera": "front", "capturedAt": f.request.DeadlineAt.Format(time.RFC3339)}}
 	}},
 	{operationID: "reviewSelfie", rule: membersOnly, buildBody: useBody(api.ReviewInput{Decision: "approve"})},
 	{operationID: "createComment", rule: membersOnly, buildBody: useBody(api.CommentInput{ClientID: uuid.New(), Text: "Nice"})},
@@ -93,7 +94,7 @@ var rows = []row{
 	{operationID: "markAwayWeek", rule: membersOnly},
 	{operationID: "unmarkAwayWeek", rule: membersOnly},
 	{operationID: "sendMessage", rule: membersOnly, buildBody: useBody(apptest.NewMessageInput("Hi"))},
-	{operationID: "uploadChatImage", rule: membersOnly, buildBody: useBody(apptest.Form{Image: photo})},
+	{operationID: "uploadChatImage", rule: membersOnly, buildBody: useBody(requestbody.Form{Image: photo})},
 	{operationID: "addReaction", rule: membersOnly},
 	{operationID: "removeReaction", rule: membersOnly},
 	{operationID: "deleteMessage", rule: membersOnly},

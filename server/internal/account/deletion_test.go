@@ -13,6 +13,7 @@ import (
 	"sweatproof/server/api"
 	"sweatproof/server/internal/app"
 	"sweatproof/server/internal/apptest"
+	"sweatproof/server/internal/requestbody"
 )
 
 const (
@@ -196,7 +197,7 @@ func TestSignInThatWaitsBehindADeletionCreatesANewAccount(t *testing.T) {
 
 func TestWriteThatWaitsBehindADeletionIsRefused(t *testing.T) {
 	t.Parallel()
-	form := apptest.Form{Image: apptest.EncodeJPEG(8, 8)}
+	form := requestbody.Form{Image: apptest.EncodeJPEG(8, 8)}
 	for name, write := range map[string]func(client *apptest.Client, other apptest.League) apptest.Response{
 		"create": func(c *apptest.Client, _ apptest.League) apptest.Response {
 			return c.Post("/leagues", apptest.NewLeagueInput())

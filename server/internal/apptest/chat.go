@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sweatproof/server/api"
+	"sweatproof/server/internal/requestbody"
 )
 
 // NewMessageInput describes a text message with a new client id.
@@ -50,7 +51,7 @@ func (c *Client) SendMention(league League, userID uuid.UUID, text string) api.M
 // UploadChatImage uploads a small photo to league without attaching it.
 func (c *Client) UploadChatImage(league League) api.Image {
 	c.Server.t.Helper()
-	return Decode[api.Image](c.Post(league.FormatPath("/images"), Form{Image: EncodeJPEG(32, 24)}))
+	return Decode[api.Image](c.Post(league.FormatPath("/images"), requestbody.Form{Image: EncodeJPEG(32, 24)}))
 }
 
 // SendImage sends a message with a small photo and no text.

@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 	"io"
 	"maps"
-	"mime/multipart"
 	"net/http"
 	"sync"
 	"testing"
@@ -19,6 +18,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sweatproof/server/api"
+	"sweatproof/server/internal/requestbody"
 )
 
 var getContractRouter = sync.OnceValue(func() routers.Router {
@@ -47,12 +47,6 @@ type Response struct {
 	t testing.TB
 }
 
-// Form is a multipart body with one image.
-type Form struct {
-	Image  []byte
-	Fields map[string]string
-}
-
 // RawBody is a body that is sent as it is.
 type RawBody struct {
 	ContentType string
@@ -79,7 +73,7 @@ func (c *Client) Patch(path string, body any) Response { return c.Send(http.Meth
 // Delete sends a DELETE request.
 func (c *Client) Delete(path string) Response { return c.Send(http.MethodDelete, path, nil) }
 
-// Send encodes body with EncodeBody. It is safe to call from several goroutines.
+// Send encodes body with requestbody.Encode. It is safe to call from several goroutines.
 func (c *Client) Send(method, path string, body any) Response {
 	c.Server.t.Helper()
 	response, err := c.TrySend(method, path, body)
@@ -93,7 +87,7 @@ func (c *Client) TrySend(method, path string, body any) (Response, error) {
 	t.Helper()
 	encoded, isEncoded := body.(RawBody)
 	if !isEncoded {
-		content, contentType := EncodeBody(body)
+		content, contentType := requestbody.Encode(body)
 		encoded = RawBody{ContentType: contentType, Content: bytes.NewReader(content)}
 	}
 	request := lo.Must(http.NewRequestWithContext(t.Context(), method, c.Server.URL+path, encoded.Content))
@@ -173,26 +167,4 @@ func (r Response) validate(request *http.Request) error {
 		Header:                 r.Header,
 	}
 	return openapi3filter.ValidateResponse(request.Context(), input.SetBodyBytes(r.Body))
-}
-
-// EncodeBody encodes a Form as multipart, takes a []byte for encoded JSON, and
-// encodes any other body as JSON.
-func EncodeBody(body any) (content []byte, contentType string) {
-	switch typed := body.(type) {
-	case nil:
-		return nil, ""
-	case []byte:
-		return typed, "application/json"
-	case Form:
-		var buffer bytes.Buffer
-		form := multipart.NewWriter(&buffer)
-		for name, value := range typed.Fields {
-			lo.Must0(form.WriteField(name, value))
-		}
-		lo.Must(lo.Must(form.CreateFormFile("image", "photo.jpg")).Write(typed.Image))
-		lo.Must0(form.Close())
-		return buffer.Bytes(), form.FormDataContentType()
-	default:
-		return lo.Must(json.Marshal(body)), "application/json"
-	}
 }

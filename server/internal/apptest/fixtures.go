@@ -12,6 +12,7 @@ import (
 	"github.com/samber/lo"
 
 	"sweatproof/server/api"
+	"sweatproof/server/internal/requestbody"
 )
 
 // League is a league with clients for its first two members.
@@ -108,7 +109,7 @@ func (c *Client) RequestSelfie(session api.Session) api.SelfieRequest {
 // UploadSelfie answers request with image, captured at capturedAt.
 func (c *Client) UploadSelfie(request api.SelfieRequest, image []byte, capturedAt time.Time) Response {
 	c.Server.t.Helper()
-	return c.Post(fmt.Sprintf("/requests/%s/selfie", request.ID), Form{
+	return c.Post(fmt.Sprintf("/requests/%s/selfie", request.ID), requestbody.Form{
 		Image:  image,
 		Fields: map[string]string{"camera": "front", "capturedAt": capturedAt.Format(time.RFC3339Nano)},
 	})

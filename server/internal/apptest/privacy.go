@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"sweatproof/server/api"
+	"sweatproof/server/internal/requestbody"
 )
 
 // GetMe returns the client's own account.
@@ -17,7 +18,7 @@ func (c *Client) GetMe() api.User {
 // SetAvatar uploads a small avatar and returns its URL.
 func (c *Client) SetAvatar() string {
 	c.Server.t.Helper()
-	return *Decode[api.User](c.Put("/me/avatar", Form{Image: EncodeJPEG(16, 16)})).AvatarURL
+	return *Decode[api.User](c.Put("/me/avatar", requestbody.Form{Image: EncodeJPEG(16, 16)})).AvatarURL
 }
 
 // Leave leaves league.

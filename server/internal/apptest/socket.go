@@ -18,6 +18,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sweatproof/server/api"
+	"sweatproof/server/internal/requestbody"
 )
 
 const frameTimeout = 20 * time.Second
@@ -99,7 +100,7 @@ func (s *Socket) Close() {
 // WriteFrame sends a []byte as it is and any other frame as JSON.
 func (s *Socket) WriteFrame(frame any) {
 	s.t.Helper()
-	content, _ := EncodeBody(frame)
+	content, _ := requestbody.Encode(frame)
 	require.NoError(s.t, s.Connection.WriteMessage(websocket.TextMessage, content))
 }
 

@@ -12,6 +12,7 @@ import (
 	"sweatproof/server/api"
 	"sweatproof/server/internal/apptest"
 	"sweatproof/server/internal/media"
+	"sweatproof/server/internal/requestbody"
 )
 
 func newImageInput(imageID uuid.UUID) api.MessageInput {
@@ -22,7 +23,7 @@ func TestImageIsStoredWithALongEdgeOf2048(t *testing.T) {
 	t.Parallel()
 	league := apptest.NewServer(t).CreateLeague()
 
-	image := apptest.Decode[api.Image](league.Owner.Post(league.FormatPath("/images"), apptest.Form{Image: apptest.EncodeJPEG(4096, 64)}))
+	image := apptest.Decode[api.Image](league.Owner.Post(league.FormatPath("/images"), requestbody.Form{Image: apptest.EncodeJPEG(4096, 64)}))
 
 	assert.Equal(t, []int{2048, 32}, []int{image.Width, image.Height})
 }
@@ -31,7 +32,7 @@ func TestImagePastTheSizeLimitIsRefused(t *testing.T) {
 	t.Parallel()
 	league := apptest.NewServer(t).CreateLeague()
 
-	response := league.Owner.Post(league.FormatPath("/images"), apptest.Form{Image: make([]byte, media.MaxUploadBytes+1)})
+	response := league.Owner.Post(league.FormatPath("/images"), requestbody.Form{Image: make([]byte, media.MaxUploadBytes+1)})
 
 	response.RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge)
 }

@@ -11,6 +11,7 @@ import (
 
 	"sweatproof/server/api"
 	"sweatproof/server/internal/apptest"
+	"sweatproof/server/internal/requestbody"
 )
 
 func TestReceiptEventAndPageHoldTheSameMessage(t *testing.T) {
@@ -177,7 +178,7 @@ func TestChatIsMissingToANonMember(t *testing.T) {
 	stranger.Get(league.FormatPath("/events?after=0")).RequireNotFound()
 	stranger.Get(message.Image.URL).RequireNotFound()
 	stranger.PostMessage(league, apptest.NewMessageInput("hi")).RequireNotFound()
-	stranger.Post(league.FormatPath("/images"), apptest.Form{Image: apptest.EncodeJPEG(8, 8)}).RequireNotFound()
+	stranger.Post(league.FormatPath("/images"), requestbody.Form{Image: apptest.EncodeJPEG(8, 8)}).RequireNotFound()
 	stranger.Put(league.FormatPath("/read"), api.ReadInput{Sequence: 1}).RequireNotFound()
 	stranger.DeleteMessage(message).RequireNotFound()
 	stranger.AddReaction(message, "👍").RequireNotFound()

@@ -11,7 +11,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
-	"sweatproof/server/internal/apptest"
+	"sweatproof/server/internal/requestbody"
 )
 
 const (
@@ -110,7 +110,7 @@ func (o operation) buildRequest(overrides map[string]value) request {
 		built.body, built.contentType = []byte("{"+strings.Join(members, ",")+"}"), jsonType
 	case multipartType:
 		texts := lo.MapValues(fields, func(v value, _ string) string { return v.text })
-		built.body, built.contentType = apptest.EncodeBody(apptest.Form{Image: []byte(texts["image"]), Fields: lo.OmitByKeys(texts, []string{"image"})})
+		built.body, built.contentType = requestbody.Encode(requestbody.Form{Image: []byte(texts["image"]), Fields: lo.OmitByKeys(texts, []string{"image"})})
 	}
 	return built
 }

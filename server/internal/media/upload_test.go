@@ -15,12 +15,12 @@ import (
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"gocloud.dev/blob"
 
 	"sweatproof/server/api"
 	"sweatproof/server/internal/apptest"
 	"sweatproof/server/internal/media"
 	"sweatproof/server/internal/model"
+	"sweatproof/server/internal/requestbody"
 )
 
 var (
@@ -80,7 +80,7 @@ func declarePNGSize(width, height uint32) []byte {
 }
 
 func postChatImage(league apptest.League, data []byte) apptest.Response {
-	return league.Owner.Post(league.FormatPath("/images"), apptest.Form{Image: data})
+	return league.Owner.Post(league.FormatPath("/images"), requestbody.Form{Image: data})
 }
 
 func uploadChatImage(league apptest.League, data []byte) api.Image {
@@ -182,7 +182,7 @@ func TestLongEdgeIsLimitedByPurpose(t *testing.T) {
 
 	chatImage := uploadChatImage(league, apptest.EncodeJPEG(2049, 1))
 	selfie := apptest.Decode[api.Selfie](league.Member.UploadSelfie(request, apptest.EncodeJPEG(16, 1601), league.Server.Clock.Now()))
-	user := apptest.Decode[api.User](league.Owner.Put("/me/avatar", apptest.Form{Image: apptest.EncodeJPEG(513, 16)}))
+	user := apptest.Decode[api.User](league.Owner.Put("/me/avatar", requestbody.Form{Image: apptest.EncodeJPEG(513, 16)}))
 
 	assert.Equal(t, image.Pt(2048, 1), measure(chatImage.URL))
 	assert.Equal(t, image.Pt(640, 1), measure(chatImage.ThumbnailURL))
@@ -209,7 +209,7 @@ func TestImageIsNotCacheableByProxies(t *testing.T) {
 func TestFilesOfAnInterruptedUploadAreErasedAfterTenMinutes(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
-	bucket := lo.Must(blob.OpenBucket(t.Context(), server.Config.StorageURL))
+	bucket := lo.Must(media.OpenBucket(t.Context(), server.Config.StorageURL))
 	defer bucket.Close()
 	upload := media.Upload{Data: apptest.EncodeJPEG(8, 8), Purpose: model.ImageAvatar}
 	require.Panics(t, func() {

@@ -13,6 +13,7 @@ import (
 	"sweatproof/server/api"
 	"sweatproof/server/internal/apptest"
 	"sweatproof/server/internal/model"
+	"sweatproof/server/internal/requestbody"
 )
 
 func rejectSelfie(client *apptest.Client, selfie api.Selfie, reason string) apptest.Response {
@@ -35,7 +36,7 @@ func TestSubmitRefusesAnInvalidField(t *testing.T) {
 		{"camera": "front", "capturedAt": "now"},
 		{},
 	} {
-		league.Member.Post(path, apptest.Form{Image: apptest.EncodeJPEG(32, 24), Fields: fields}).
+		league.Member.Post(path, requestbody.Form{Image: apptest.EncodeJPEG(32, 24), Fields: fields}).
 			RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 	}
 }
