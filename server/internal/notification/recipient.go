@@ -69,7 +69,8 @@ func isConcerned(current subject, member access.Member) bool {
 	case model.EventSessionStarted:
 		return !workout.HasRequested(session, member.UserID)
 	case model.EventSelfieSubmitted:
-		return workout.HasRequested(session, member.UserID) || workout.IsReviewer(current.league, session, member.UserID)
+		return workout.HasRequested(session, member.UserID) ||
+			workout.IsReviewer(current.league, session, current.reporterIDs, member.UserID)
 	default:
 		return member.UserID == session.UserID
 	}

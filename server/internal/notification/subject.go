@@ -43,6 +43,8 @@ type subject struct {
 	message model.MessageDetails
 	session model.Session
 	comment model.Comment
+	// reporterIDs are the members who reported the content of a workout event.
+	reporterIDs []uuid.UUID
 	// optedOutIDs are the members who reported the content or, for a workout
 	// event, turned workout notifications off.
 	optedOutIDs []uuid.UUID
@@ -155,11 +157,11 @@ func (w workoutState) completeSubject(current *subject) (exists bool) {
 		sessionKey = current.comment.SelfieID
 	}
 	current.session, exists = w.sessions[sessionKey]
-	current.optedOutIDs = slices.Clone(w.disabledUserIDs)
 	for _, report := range w.reports {
 		if report.TargetID == current.event.RefID || report.TargetID == sessionKey {
-			current.optedOutIDs = append(current.optedOutIDs, report.ReporterID)
+			current.reporterIDs = append(current.reporterIDs, report.ReporterID)
 		}
 	}
+	current.optedOutIDs = slices.Concat(w.disabledUserIDs, current.reporterIDs)
 	return exists
 }

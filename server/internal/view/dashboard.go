@@ -113,7 +113,7 @@ func (s *snapshot) loadTasks(leagueIDs []uuid.UUID) (tasks, error) {
 		return tasks{}, err
 	}
 	loaded := tasks{openSessions: []api.Session{}}
-	var reviewable []model.Session
+	var submitted []model.Session
 	for _, session := range sessions {
 		if _, err := s.findLeague(session.LeagueID); err != nil {
 			return tasks{}, err
@@ -123,10 +123,11 @@ func (s *snapshot) loadTasks(leagueIDs []uuid.UUID) (tasks, error) {
 			loaded.activeSession = new(s.renderSession(session))
 		case session.IsActive():
 			loaded.openSessions = append(loaded.openSessions, s.renderSession(session))
-		case s.canReview(session):
-			reviewable = append(reviewable, session)
+		case session.Selfie != nil:
+			submitted = append(submitted, session)
 		}
 	}
-	loaded.pendingReviews, err = s.renderSelfies(reviewable)
+	selfies, err := s.renderSelfies(submitted)
+	loaded.pendingReviews = lo.Filter(selfies, func(selfie api.Selfie, _ int) bool { return selfie.CanReview })
 	return loaded, err
 }

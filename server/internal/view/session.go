@@ -109,17 +109,24 @@ func hasSelfie(session model.Session, _ int) bool {
 	return session.Selfie != nil
 }
 
-// renderSelfies takes sessions that each have a visible selfie. It runs one query.
+// renderSelfies takes sessions that each have a visible selfie. It runs up to two queries.
 func (s *snapshot) renderSelfies(sessions []model.Session) ([]api.Selfie, error) {
 	commentCounts, err := s.countComments(lo.Map(sessions, func(session model.Session, _ int) uuid.UUID {
 		return session.Selfie.ID
 	}))
+	if err != nil {
+		return nil, err
+	}
+	submittedIDs := lo.FilterMap(sessions, func(session model.Session, _ int) (uuid.UUID, bool) {
+		return session.Selfie.ID, session.State == api.SessionStateSubmitted
+	})
+	reporterIDs, err := workout.LoadReporterIDs(s.db, submittedIDs...)
 	return lo.Map(sessions, func(session model.Session, _ int) api.Selfie {
-		return s.renderSelfie(session, commentCounts[session.Selfie.ID])
+		return s.renderSelfie(session, commentCounts[session.Selfie.ID], reporterIDs[session.Selfie.ID])
 	}), err
 }
 
-func (s *snapshot) renderSelfie(session model.Session, commentCount int) api.Selfie {
+func (s *snapshot) renderSelfie(session model.Session, commentCount int, reporterIDs []uuid.UUID) api.Selfie {
 	league, selfie := s.leagues[session.LeagueID], session.Selfie
 	rendered := api.Selfie{
 		ID:           selfie.ID,
@@ -131,21 +138,16 @@ func (s *snapshot) renderSelfie(session model.Session, commentCount int) api.Sel
 		CapturedAt:   selfie.CapturedAt,
 		UploadedAt:   selfie.UploadedAt,
 		ReviewedBy:   selfie.ReviewedBy,
-		CanReview:    s.canReview(session),
 		CommentCount: commentCount,
 		Session:      s.renderSession(session),
 	}
 	if session.State == api.SessionStateSubmitted {
 		rendered.AutoApprovesAt = session.DueAt
+		rendered.CanReview = workout.IsReviewer(league, session, reporterIDs, s.viewerID)
 	}
 	if selfie.ReviewedBy != nil && !league.HasBlocked(s.viewerID, *selfie.ReviewedBy) {
 		rendered.Reviewer = new(RenderPerson(league, *selfie.ReviewedBy))
 		rendered.RejectionReason = selfie.RejectionReason
 	}
 	return rendered
-}
-
-func (s *snapshot) canReview(session model.Session) bool {
-	return session.State == api.SessionStateSubmitted && session.Selfie != nil &&
-		workout.IsReviewer(s.leagues[session.LeagueID], session, s.viewerID)
 }

@@ -132,10 +132,13 @@ func (s *Service) ReviewSelfie(ctx context.Context, selfieID, reviewerID uuid.UU
 	findSession := findByVisibleSelfie(selfieID, reviewerID)
 	return s.writeSession(ctx, reviewerID, findSession, func(write *event.LeagueWrite, session *model.Session) error {
 		selfie := session.Selfie
+		reporterIDs, err := LoadReporterIDs(write.DB, selfie.ID)
 		switch {
+		case err != nil:
+			return err
 		case session.State == state && lo.FromPtr(selfie.ReviewedBy) == reviewerID:
 			return nil
-		case !IsReviewer(write.League, *session, reviewerID):
+		case !IsReviewer(write.League, *session, reporterIDs[selfie.ID], reviewerID):
 			return apperror.New(api.ErrorCodeReviewNotAllowed, "this user may not review this selfie")
 		case session.State != api.SessionStateSubmitted:
 			return apperror.New(api.ErrorCodeAlreadyReviewed, "the selfie is already %s", session.State)

@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"sweatproof/server/internal/access"
@@ -32,6 +33,16 @@ func QueryVisibleSessions(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return db.Model(&model.Session{}).Joins("Request").
 		Joins("Selfie", db.Where(access.IsSelfieVisible("Selfie", viewerID))).
 		Joins("Selfie.Image")
+}
+
+// LoadReporterIDs returns, by selfie id, the users who reported each selfie.
+func LoadReporterIDs(db *gorm.DB, selfieIDs ...uuid.UUID) (map[uuid.UUID][]uuid.UUID, error) {
+	if len(selfieIDs) == 0 {
+		return nil, nil
+	}
+	var reports []model.Report
+	err := db.Select("target_id", "reporter_id").Find(&reports, "target_id IN ?", selfieIDs).Error
+	return lo.GroupByMap(reports, func(report model.Report) (uuid.UUID, uuid.UUID) { return report.TargetID, report.ReporterID }), err
 }
 
 // writeSession locks the league of the session that findSession selects, applies

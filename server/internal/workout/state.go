@@ -117,11 +117,13 @@ func attachSelfie(session *model.Session, selfie *model.Selfie) {
 
 // IsReviewer reports whether userID may decide on the session's selfie. That is
 // the first requester or, if they are not eligible, any eligible member.
-func IsReviewer(league access.League, session model.Session, userID uuid.UUID) bool {
+// reporterIDs are the users who reported the selfie and so cannot see it.
+func IsReviewer(league access.League, session model.Session, reporterIDs []uuid.UUID, userID uuid.UUID) bool {
 	isEligible := func(candidateID uuid.UUID) bool {
 		return candidateID != session.UserID &&
 			league.GetMember(candidateID).CanAct() &&
-			!league.IsBlockedPair(candidateID, session.UserID)
+			!league.IsBlockedPair(candidateID, session.UserID) &&
+			!slices.Contains(reporterIDs, candidateID)
 	}
 	firstRequesterID := session.Request.RequesterIDs[0]
 	return isEligible(userID) && (userID == firstRequesterID || !isEligible(firstRequesterID))

@@ -64,6 +64,27 @@ func TestReportedSelfieStaysVisibleToOtherMembers(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{selfie.ID}, listSelfieIDs(league.Member.GetDashboard(league).Recap.Selfies))
 }
 
+func TestAnotherMemberReviewsASelfieThatTheRequesterReported(t *testing.T) {
+	league := createLeague(t, 3)
+	other := league.AddMember("Priya")
+	selfie := league.CreateSelfie()
+
+	league.Owner.Report(league, api.ReportTargetTypeSelfie, selfie.ID)
+
+	assert.Equal(t, []uuid.UUID{selfie.ID}, listSelfieIDs(other.GetDashboard(league).PendingReviews))
+	other.ReviewSelfie(selfie, api.ReviewInputDecisionApprove).RequireSuccess()
+}
+
+func TestRequesterStaysTheReviewerWhenAnotherMemberReports(t *testing.T) {
+	league := createLeague(t, 3)
+	reporter, other := league.AddMember("Priya"), league.AddMember("Theo")
+	selfie := league.CreateSelfie()
+
+	reporter.Report(league, api.ReportTargetTypeSelfie, selfie.ID)
+
+	assert.Empty(t, other.GetDashboard(league).PendingReviews)
+}
+
 func TestHiddenSelfiesDoNotShortenAnActivityPage(t *testing.T) {
 	league := createLeague(t, 3)
 	visible := createApprovedSelfie(league)
