@@ -1,6 +1,6 @@
 import {backOff} from 'exponential-backoff';
 import {isApiError, isTemporaryError} from '../api/errors';
-import {RETRY_OPTIONS} from '../sync/ServerSocket';
+import {RETRY_OPTIONS} from '../retryOptions';
 
 interface Run {
   isExecuting: boolean;

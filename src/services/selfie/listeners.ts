@@ -6,8 +6,8 @@ import {showErrorToast, showToast} from '../../utils/toast';
 import {api, isTemporaryError, listLeagueTags, type Selfie} from '../api';
 import {applySelfie} from '../api/cachePatches';
 import {sendRequest} from '../api/sendRequest';
+import {RETRY_OPTIONS} from '../retryOptions';
 import {selectServerTime} from '../sync/connectionSlice';
-import {RETRY_OPTIONS} from '../sync/ServerSocket';
 import {
   selfieCaptured,
   selfieCleared,

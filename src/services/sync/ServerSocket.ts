@@ -1,17 +1,11 @@
 import {backOff} from 'exponential-backoff';
 import type {PlatformServices, Socket} from '../../platform';
 import type {SendFrame, ServerFrame} from '../api';
+import {RETRY_OPTIONS} from '../retryOptions';
 
 /** More than two of the server's heartbeat intervals. */
 const SILENCE_TIMEOUT = 60_000;
 const CLOSE_CODE_REVOKED = 4401;
-
-export const RETRY_OPTIONS = {
-  startingDelay: 100,
-  maxDelay: 10_000,
-  jitter: 'full',
-  numOfAttempts: Infinity,
-} as const;
 
 export interface SocketHandlers {
   getAccessToken(): string;
