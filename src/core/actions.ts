@@ -20,6 +20,9 @@ export const leagueAccessEnded = createAction<string>('app/leagueAccessEnded');
 /** A block, a report or a membership changed what the user may see. */
 export const visibilityChanged = createAction('app/visibilityChanged');
 
+/** The tabs are mounted and subscribe to the queries that were restored from storage. */
+export const queriesRetained = createAction('app/queriesRetained');
+
 /** The app came to the foreground or the network came back. */
 export const appResumed = createAction('app/appResumed');
 

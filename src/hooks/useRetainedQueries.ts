@@ -1,7 +1,8 @@
 import {useEffect} from 'react';
 import {shallowEqual} from 'react-redux';
+import {queriesRetained} from '../core/actions';
 import {useAppDispatch, useAppSelector} from '../core/hooks';
-import {api, refreshAll} from '../services/api';
+import {api} from '../services/api';
 import {listRetainedLeagueIds} from '../services/session/preferencesSlice';
 
 /**
@@ -40,6 +41,6 @@ export const useRetainedQueries = () => {
 
   // What was restored from storage is shown first and refetched at once.
   useEffect(() => {
-    dispatch(refreshAll());
+    dispatch(queriesRetained());
   }, [dispatch]);
 };

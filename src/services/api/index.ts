@@ -8,7 +8,7 @@ import {
   type SelfiePage,
   type User,
 } from './api.gen';
-import {getLeagueTag, listLeagueTags, TAG_TYPES} from './tags';
+import {DETAIL_TAG, getLeagueTag, listLeagueTags, TAG_TYPES} from './tags';
 
 export type * from './api.gen';
 export * from './errors';
@@ -21,7 +21,7 @@ const readsLeague = {
     getLeagueTag(leagueId),
   ],
 };
-const readsAnyLeague = {providesTags: ['AnyLeague' as const]};
+const readsAnyLeague = {providesTags: [DETAIL_TAG]};
 const changesLeague = {
   invalidatesTags: (_result: unknown, _error: unknown, {leagueId}: LeagueArg) =>
     listLeagueTags(leagueId),
@@ -42,7 +42,7 @@ export const api = generatedApi
     endpoints: {
       getMe: {providesTags: ['Me']},
       listBlocks: {providesTags: ['Me']},
-      getHome: readsAnyLeague,
+      getHome: {providesTags: ['AnyLeague']},
       getRequest: readsAnyLeague,
       getSelfie: readsAnyLeague,
       getStatistics: readsAnyLeague,

@@ -5,6 +5,9 @@
  */
 export const TAG_TYPES = ['Me', 'League', 'AnyLeague'] as const;
 
+/** The `AnyLeague` queries other than Home. */
+export const DETAIL_TAG = {type: 'AnyLeague', id: 'detail'} as const;
+
 export const getLeagueTag = (leagueId: string) =>
   ({type: 'League', id: leagueId}) as const;
 

@@ -3,6 +3,7 @@ import {
   createDashboard,
   createProgress,
   createRoutes,
+  Failure,
   launchApp,
   LEAGUE_ID,
 } from '../../../dev/testing';
@@ -15,6 +16,15 @@ const createHeartbeat = overrides => ({
   ...overrides,
 });
 
+const waitForQueries = store =>
+  waitFor(() =>
+    expect(
+      Object.values(store.getState().api.queries).filter(
+        query => query.status === 'pending',
+      ),
+    ).toEqual([]),
+  );
+
 /** Launches the app and then changes the count on the server without telling the app. */
 const launchStaleApp = async () => {
   const app = await launchApp();
@@ -23,13 +33,7 @@ const launchStaleApp = async () => {
     act(async () => app.services.sockets[0].emitFrame(frame));
   act(() => app.services.sockets[0].emitOpen());
   await emitFrame(createHeartbeat());
-  await waitFor(() =>
-    expect(
-      Object.values(app.store.getState().api.queries).filter(
-        query => query.status === 'pending',
-      ),
-    ).toEqual([]),
-  );
+  await waitForQueries(app.store);
   Object.assign(
     app.server.routes,
     createRoutes(createDashboard({progress: createProgress({count: 1})})),
@@ -85,3 +89,55 @@ test('a higher visibility version erases downloaded images', async () => {
 
   expect(services.images.clearCacheCount).toBeGreaterThan(0);
 });
+
+test('a heartbeat repeats a refetch that failed', async () => {
+  const {emitFrame, server, store} = await launchStaleApp();
+  const home = server.routes['GET /leagues'];
+  server.routes['GET /leagues'] = new Failure(503, 'unavailable');
+  const heartbeat = createHeartbeat({sequences: {[LEAGUE_ID]: 9}});
+  await emitFrame(heartbeat);
+  await waitForQueries(store);
+  server.routes['GET /leagues'] = home;
+
+  await emitFrame(heartbeat);
+
+  expect(await screen.findByText('1/3')).toBeOnTheScreen();
+});
+
+const RETAINED_ROUTES = [
+  'GET /me',
+  'GET /leagues',
+  `GET /leagues/${LEAGUE_ID}`,
+  `GET /leagues/${LEAGUE_ID}/members`,
+  `GET /leagues/${LEAGUE_ID}/activity`,
+];
+
+test.each([
+  ['once if Home has', 2, [1, 1, 1, 1, 1]],
+  ['again if Home is behind', 3, [1, 2, 2, 2, 2]],
+])(
+  'a launch fetches the stored queries %s the sequence of the first heartbeat',
+  async (_name, sequence, expectedCounts) => {
+    const app = await launchStaleApp();
+    let sendHome;
+    const homeResponse = new Promise(resolve => (sendHome = resolve));
+    const home = app.server.routes['GET /leagues'];
+    app.server.routes['GET /leagues'] = () => homeResponse;
+    app.server.requests.length = 0;
+    const {server, services, store} = await app.relaunch();
+    await screen.findByText('0/3');
+
+    await act(async () =>
+      services.sockets
+        .at(-1)
+        .emitFrame(createHeartbeat({sequences: {[LEAGUE_ID]: sequence}})),
+    );
+    sendHome(home);
+    await screen.findByText('1/3');
+    await waitForQueries(store);
+
+    expect(
+      RETAINED_ROUTES.map(route => server.listRequests(route).length),
+    ).toEqual(expectedCounts);
+  },
+);

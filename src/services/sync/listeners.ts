@@ -1,9 +1,10 @@
-import {isAnyOf} from '@reduxjs/toolkit';
+import {isAnyOf, isRejectedWithValue} from '@reduxjs/toolkit';
 import {millisecondsInMinute} from 'date-fns/constants';
 import {
   appResumed,
   frameReceived,
   leagueAccessEnded,
+  queriesRetained,
   sessionEnded,
   sessionStarted,
   visibilityChanged,
@@ -11,6 +12,9 @@ import {
 import type {AppThunk, StartListening} from '../../core/types';
 import {
   api,
+  DETAIL_TAG,
+  getLeagueTag,
+  isTemporaryError,
   listLeagueTags,
   refreshAll,
   type HeartbeatFrame,
@@ -50,19 +54,27 @@ export const addSyncListeners = (startListening: StartListening) => {
   /** The latest sequence, by league id, that the cached queries reflect. */
   const knownSequences = new Map<string, number>();
   let calendarPeriod: number | undefined;
+  /** Set by a temporary failure, which may have left a cached query out of date. */
+  let hasFailedRequest = false;
 
   const handleHeartbeat =
-    (frame: HeartbeatFrame): AppThunk =>
-    (dispatch, getState) => {
+    (frame: HeartbeatFrame): AppThunk<Promise<void>> =>
+    async (dispatch, getState) => {
       const serverTime = Date.parse(frame.serverTime);
       const period = Math.floor(serverTime / CALENDAR_INTERVAL);
       const needsRefresh =
         getState().connection.isOffline ||
+        hasFailedRequest ||
         period !== (calendarPeriod ?? period);
       calendarPeriod = period;
+      hasFailedRequest = false;
       dispatch(serverReached({serverTime, receivedAt: Date.now()}));
       dispatch(observeVisibilityVersion(frame.visibilityVersion));
 
+      // A Home request that is running brings the sequences to compare with.
+      if (Object.keys(frame.sequences).some(id => !knownSequences.has(id))) {
+        await dispatch(api.util.getRunningQueryThunk('getHome', undefined));
+      }
       const staleLeagues = Object.entries(frame.sequences).filter(
         ([leagueId, sequence]) =>
           sequence > (knownSequences.get(leagueId) ?? 0),
@@ -110,6 +122,46 @@ export const addSyncListeners = (startListening: StartListening) => {
         onClose: () => dispatch(socketClosed()),
         onRevoked: () => dispatch(sessionEnded()),
       });
+    },
+  });
+
+  // At launch Home is fetched first. What is fetched after it reflects at least
+  // its sequences, so the first heartbeat need not invalidate anything again.
+  startListening({
+    actionCreator: queriesRetained,
+    effect: (_action, {dispatch}) => {
+      knownSequences.clear();
+      // Unlike an invalidation, this joins a request that is already running.
+      const options = {forceRefetch: true, subscribe: false};
+      dispatch(api.endpoints.getMe.initiate(undefined, options));
+      dispatch(api.endpoints.getHome.initiate(undefined, options));
+    },
+  });
+
+  startListening({
+    matcher: api.endpoints.getHome.matchFulfilled,
+    effect: ({payload}, {dispatch}) => {
+      const newLeagues = payload.leagues.filter(
+        ({league}) => !knownSequences.has(league.id),
+      );
+      newLeagues.forEach(({league, sequence}) =>
+        knownSequences.set(league.id, sequence),
+      );
+      dispatch(
+        api.util.invalidateTags(
+          newLeagues.flatMap(({league}) => [
+            getLeagueTag(league.id),
+            DETAIL_TAG,
+          ]),
+        ),
+      );
+    },
+  });
+
+  startListening({
+    predicate: action => isRejectedWithValue(action),
+    effect: action => {
+      hasFailedRequest ||= isTemporaryError(action.payload);
     },
   });
 
