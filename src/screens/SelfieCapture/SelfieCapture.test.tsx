@@ -36,6 +36,24 @@ const openPreview = async (uploadResult, clockOffset = 0) => {
 const waitUntilFileIsRemoved = services =>
   waitFor(() => expect(services.files.sourceUris.size).toBe(0));
 
+test('a link to a cached request opens the camera without a connection', async () => {
+  const {server, services} = await launchApp({
+    routes: createRoutes(
+      createDashboard({activeSession: createRequestedSession()}),
+    ),
+  });
+  await screen.findByText('Take selfie');
+  server.isOffline = true;
+
+  await act(async () =>
+    services.links.emitUrl('sweatproof://requests/request-1'),
+  );
+
+  expect(
+    await screen.findByRole('button', {name: 'Take photo'}),
+  ).toBeOnTheScreen();
+});
+
 test('Retake discards the photo and returns to the camera', async () => {
   const {services} = await openPreview();
 
@@ -95,6 +113,21 @@ test('no attempt starts after the deadline', async () => {
   expect(await screen.findByText('Time’s up')).toBeOnTheScreen();
   await waitUntilFileIsRemoved(services);
   expect(server.listRequests(UPLOAD_ROUTE)).toHaveLength(1);
+});
+
+test('an upload whose response was lost at the deadline is reported as sent', async () => {
+  const {server} = await openPreview(() => {
+    server.clockOffset = 16 * MINUTE;
+    server.routes['GET /requests/request-1'] = createRequestedSession({
+      state: 'submitted',
+      selfieId: 'selfie-1',
+    });
+    return new Failure(503, 'unavailable');
+  });
+
+  await pressControl('Submit');
+
+  expect(await screen.findByText('Selfie sent')).toBeOnTheScreen();
 });
 
 test('a refused photo shows the reason and returns to the camera', async () => {

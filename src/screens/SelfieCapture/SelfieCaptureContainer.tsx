@@ -15,6 +15,7 @@ import {useOpenLeague} from '../../hooks/useOpenLeague';
 import {useUserId} from '../../hooks/useUserId';
 import type {RootScreenProps} from '../../navigation/routes';
 import {api, type SelfieRequest, type Session} from '../../services/api';
+import {selectActiveSession} from '../../services/notifications/activeSession';
 import {CameraStep} from './CameraStep';
 import {CaptureFrame} from './CaptureFrame';
 import {PreviewStep} from './PreviewStep';
@@ -72,8 +73,16 @@ export const SelfieCaptureContainer = ({
   navigation,
 }: RootScreenProps<'SelfieCapture'>) => {
   const viewerId = useUserId();
-  const query = api.useGetRequestQuery({requestId: route.params.requestId});
-  const session = getAvailableData(query);
+  const {requestId} = route.params;
+  const query = api.useGetRequestQuery({requestId});
+  // A notification opens the camera without waiting for the network if Home has the request.
+  const activeSession = useAppSelector(selectActiveSession);
+  const session = getAvailableData({
+    ...query,
+    currentData:
+      query.currentData ??
+      (activeSession?.request?.id === requestId ? activeSession : undefined),
+  });
   const selfieId = session?.selfieId;
 
   useEffect(() => {

@@ -1,9 +1,15 @@
 import {isAnyOf} from '@reduxjs/toolkit';
 import {backOff} from 'exponential-backoff';
 import {leagueAccessEnded, sessionStarted} from '../../core/actions';
-import type {AppThunk, StartListening} from '../../core/types';
+import type {AppThunk, RootState, StartListening} from '../../core/types';
 import {showErrorToast, showToast} from '../../utils/toast';
-import {api, isTemporaryError, listLeagueTags, type Selfie} from '../api';
+import {
+  api,
+  isTemporaryError,
+  listLeagueTags,
+  type Selfie,
+  type Session,
+} from '../api';
 import {applySelfie} from '../api/cachePatches';
 import {sendRequest} from '../api/sendRequest';
 import {RETRY_OPTIONS} from '../retryOptions';
@@ -19,6 +25,25 @@ import {
 /** Shorter than other retries, because the deadline is running. */
 const MAX_RETRY_DELAY = 3000;
 
+const isOverdue = (state: RootState, selfie: PendingSelfie) =>
+  selectServerTime(state) >= Date.parse(selfie.deadlineAt);
+
+/** Tells the user whether an earlier attempt, whose response was lost, arrived in time. */
+const reportOutcome = (session: Session | undefined) => {
+  if (session?.selfieId) {
+    showToast('success', 'Selfie sent');
+  } else if (session) {
+    showErrorToast({code: 'upload_too_late'});
+  } else {
+    showToast('error', 'The deadline passed before your selfie was confirmed.');
+  }
+};
+
+const cacheRequest = ({requestId}: PendingSelfie, session: Session) =>
+  api.util.upsertQueryEntries([
+    {endpointName: 'getRequest', arg: {requestId}, value: session},
+  ]);
+
 /** Makes one attempt. Rejects only when another attempt should follow. */
 const attemptUpload =
   (selfie: PendingSelfie, isFirstAttempt: boolean): AppThunk<Promise<void>> =>
@@ -29,10 +54,22 @@ const attemptUpload =
     if (!isStillPending()) {
       return;
     }
-    if (selectServerTime(getState()) >= Date.parse(selfie.deadlineAt)) {
-      showErrorToast({code: 'upload_too_late'});
-      dispatch(selfieCleared());
-      return;
+    if (isOverdue(getState(), selfie)) {
+      const {data: session} = await dispatch(
+        sendRequest<Session>({url: `/requests/${selfie.requestId}`}),
+      );
+      if (!isStillPending()) {
+        return;
+      }
+      // The response corrects the offset if the phone's clock has been changed.
+      if (isOverdue(getState(), selfie)) {
+        if (session) {
+          dispatch(cacheRequest(selfie, session));
+        }
+        reportOutcome(session);
+        dispatch(selfieCleared());
+        return;
+      }
     }
 
     const {data, error} = await dispatch(
@@ -61,12 +98,7 @@ const attemptUpload =
     }
 
     if (data) {
-      const {requestId} = selfie;
-      dispatch(
-        api.util.upsertQueryEntries([
-          {endpointName: 'getRequest', arg: {requestId}, value: data.session},
-        ]),
-      );
+      dispatch(cacheRequest(selfie, data.session));
       dispatch(applySelfie(data));
       showToast('success', 'Selfie sent');
     } else {
@@ -90,10 +122,7 @@ export const addSelfieListeners = (startListening: StartListening) => {
             maxDelay: MAX_RETRY_DELAY,
           },
         );
-      } else if (
-        selfie &&
-        selectServerTime(getState()) >= Date.parse(selfie.deadlineAt)
-      ) {
+      } else if (selfie && isOverdue(getState(), selfie)) {
         dispatch(selfieCleared());
       }
     },
