@@ -77,7 +77,7 @@ export const CommentList = ({
   };
 
   const renderFooter = () => {
-    if (query.isError) {
+    if (query.isError && (!query.currentData || query.hasNextPage)) {
       return (
         <Button
           label="Comments didn’t load. Retry"
@@ -107,7 +107,7 @@ export const CommentList = ({
         keyExtractor={comment => comment.id}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          query.isSuccess ? (
+          query.currentData ? (
             <Text
               variant="caption"
               color="onSurfaceVariant"

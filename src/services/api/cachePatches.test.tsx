@@ -1,5 +1,5 @@
-import {act, screen} from '@testing-library/react-native';
-import {refreshAll} from '.';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {api, refreshAll} from '.';
 import {
   createDashboard,
   createHome,
@@ -11,9 +11,19 @@ import {
   JONAS,
   launchApp,
   LEAGUE_ID,
+  MAYA,
   openTab,
   pressControl,
 } from '../../../dev/testing';
+
+const COMMENT = {
+  id: 'comment-1',
+  selfieId: 'selfie-1',
+  userId: MAYA.id,
+  author: MAYA,
+  text: 'Strong',
+  createdAt: new Date().toISOString(),
+};
 
 const stallReads = server =>
   Object.keys(server.routes)
@@ -76,6 +86,53 @@ test('a reviewed selfie leaves Home before the refetch returns', async () => {
   expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
 });
 
+test('a sent comment shows before the refetch returns', async () => {
+  const {server} = await openSelfie({
+    'POST /selfies/selfie-1/comments': COMMENT,
+  });
+  await screen.findByText(/^No comments yet/);
+  stallReads(server);
+  const field = screen.getByLabelText('Add a comment');
+  await act(async () => fireEvent.changeText(field, COMMENT.text));
+
+  await pressControl('Send comment');
+
+  expect(await screen.findByText(COMMENT.text)).toBeOnTheScreen();
+});
+
+test('a deleted comment is gone before the refetch returns', async () => {
+  const {server} = await openSelfie({
+    'GET /selfies/selfie-1/comments': {comments: [COMMENT]},
+    'DELETE /comments/comment-1': null,
+  });
+  await pressControl(/^Actions for Maya/);
+  stallReads(server);
+
+  await pressControl('Delete comment');
+
+  expect(await screen.findByText(/^No comments yet/)).toBeOnTheScreen();
+});
+
+test('a new owner shows in Members before the refetch returns', async () => {
+  const {server} = await launchApp({
+    routes: {
+      [`PUT /leagues/${LEAGUE_ID}/owner`]: createLeague({
+        ownerId: JONAS.id,
+        role: 'member',
+      }),
+    },
+  });
+  await openTab('League');
+  await pressControl('Members');
+  await pressControl(/^Options for Jonas/);
+  await pressControl('Make owner');
+  stallReads(server);
+
+  await pressControl('Hand over league');
+
+  expect(await screen.findByLabelText(/^Jonas.*Owner$/)).toBeOnTheScreen();
+});
+
 test('a replaced invite code shows before the refetch returns', async () => {
   const {server} = await launchApp({
     routes: {
@@ -107,6 +164,19 @@ test('a selfie that is no longer available does not return when the connection d
 
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
   expect(screen.queryByText('In review')).toBeNull();
+});
+
+test('loaded comments show no error when their refetch fails', async () => {
+  const {server, store} = await openSelfie();
+  await screen.findByText(/^No comments yet/);
+
+  server.isOffline = true;
+  await act(async () => store.dispatch(refreshAll()));
+  await act(() =>
+    Promise.all(store.dispatch(api.util.getRunningQueriesThunk())),
+  );
+
+  expect(screen.queryByText(/^Comments didn’t load/)).toBeNull();
 });
 
 test('the photo viewer closes its photo when access to the league ends', async () => {

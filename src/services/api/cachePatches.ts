@@ -74,6 +74,40 @@ export const addCachePatchListeners = (startListening: StartListening) => {
     effect: ({payload}, {dispatch}) => dispatch(applySelfie(payload)),
   });
 
+  startListening({
+    matcher: endpoints.createComment.matchFulfilled,
+    effect: ({payload: comment}, {dispatch}) => {
+      const {selfieId} = comment;
+      dispatch(
+        util.updateQueryData('listCommentPages', {selfieId}, ({pages}) => {
+          const lastPage = pages.find(page => !page.nextCursor);
+          if (!lastPage?.comments.some(({id}) => id === comment.id)) {
+            lastPage?.comments.push(comment);
+          }
+        }),
+      );
+    },
+  });
+
+  startListening({
+    matcher: endpoints.deleteComment.matchFulfilled,
+    effect: ({meta}, {dispatch, getState}) => {
+      const {commentId} = meta.arg.originalArgs;
+      for (const arg of util.selectCachedArgsForQuery(
+        getState(),
+        'listCommentPages',
+      )) {
+        dispatch(
+          util.updateQueryData('listCommentPages', arg, ({pages}) => {
+            for (const page of pages) {
+              page.comments = page.comments.filter(({id}) => id !== commentId);
+            }
+          }),
+        );
+      }
+    },
+  });
+
   for (const {matchFulfilled} of [
     endpoints.updateLeague,
     endpoints.regenerateInvite,
@@ -92,6 +126,19 @@ export const addCachePatchListeners = (startListening: StartListening) => {
       },
     });
   }
+
+  startListening({
+    matcher: endpoints.transferOwnership.matchFulfilled,
+    effect: ({payload: {id: leagueId, ownerId}}, {dispatch}) => {
+      dispatch(
+        util.updateQueryData('listMembers', {leagueId}, ({members}) => {
+          for (const member of members) {
+            member.role = member.person.id === ownerId ? 'owner' : 'member';
+          }
+        }),
+      );
+    },
+  });
 
   startListening({
     matcher: endpoints.removeMember.matchFulfilled,
