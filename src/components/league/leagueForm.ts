@@ -10,3 +10,20 @@ export const leagueFormSchema = yup.object({
     'Give your league a name.',
   ),
 });
+
+export const getFormValues = ({
+  name,
+  weeklyGoal,
+  allowExtra,
+}: LeagueFormValues): LeagueFormValues => ({name, weeklyGoal, allowExtra});
+
+/** The fields of `edited` that differ from `initial`. */
+export const pickChanges = (
+  initial: LeagueFormValues,
+  edited: LeagueFormValues,
+): LeagueUpdate =>
+  Object.fromEntries(
+    Object.entries(edited).filter(
+      ([key, value]) => value !== initial[key as keyof LeagueFormValues],
+    ),
+  );

@@ -3,6 +3,7 @@ import {
   createLeague,
   DROP_CONNECTION,
   launchApp,
+  LEAGUE_ID,
   pressControl,
 } from '../../../dev/testing';
 
@@ -35,6 +36,15 @@ test('a failed save keeps the name', async () => {
   expect(screen.getByLabelText('League name')).toHaveDisplayValue('Night Owls');
 });
 
+test('a retry that returns the league of a lost response applies the edited name', async () => {
+  const {server} = await fillForm('Night Owls', createLeague());
+  server.routes[`PATCH /leagues/${LEAGUE_ID}`] = ({body}) => createLeague(body);
+
+  await pressControl('Create league');
+
+  expect(await screen.findByText('Night Owls is ready')).toBeOnTheScreen();
+});
+
 test('going back with a typed name asks first', async () => {
   await fillForm('Night Owls');
 
@@ -44,7 +54,9 @@ test('going back with a typed name asks first', async () => {
 });
 
 test('the shared invite holds the code and the link', async () => {
-  const {services} = await fillForm('Dawn Patrol', createLeague());
+  const {services} = await fillForm('Dawn Patrol', ({body}) =>
+    createLeague(body),
+  );
   await pressControl('Create league');
 
   await pressControl('Share invite');

@@ -15,11 +15,16 @@ import {
 import {ChoiceRow} from '../../components/league/ChoiceRow';
 import {Invite} from '../../components/league/Invite';
 import {LeagueFields} from '../../components/league/LeagueFields';
-import {leagueFormSchema} from '../../components/league/leagueForm';
+import {
+  getFormValues,
+  leagueFormSchema,
+  pickChanges,
+} from '../../components/league/leagueForm';
 import {NotificationNotice} from '../../components/notifications/NotificationNotice';
 import {useOpenLeague} from '../../hooks/useOpenLeague';
-import {api, type LeagueInput} from '../../services/api';
+import {api, type League, type LeagueInput} from '../../services/api';
 import {formatTimeZone, getDeviceTimeZone} from '../../utils/time';
+import {showToast} from '../../utils/toast';
 
 /** Monday first. The API counts from Sunday. */
 const START_DAY_CHOICES = [
@@ -38,7 +43,9 @@ const START_DAY_CHOICES = [
 
 export const CreateLeagueContainer = () => {
   const openLeague = useOpenLeague();
-  const [createLeague, {data: league}] = api.useCreateLeagueMutation();
+  const [createLeague] = api.useCreateLeagueMutation();
+  const [updateLeague] = api.useUpdateLeagueMutation();
+  const [league, setLeague] = useState<League>();
   // A retry after a lost response repeats this id and so creates nothing new.
   const [clientId] = useState(() => generateUuid());
   const form = useFormik<LeagueInput>({
@@ -50,8 +57,23 @@ export const CreateLeagueContainer = () => {
       timezone: getDeviceTimeZone(),
     },
     validationSchema: leagueFormSchema,
-    onSubmit: values =>
-      createLeague({leagueInput: {...values, clientId}}).unwrap(),
+    onSubmit: async values => {
+      const leagueInput = {...values, name: values.name.trim(), clientId};
+      const created = await createLeague({leagueInput}).unwrap();
+      // Such a retry returns the first attempt's league, without later edits.
+      const leagueUpdate = pickChanges(created, getFormValues(leagueInput));
+      setLeague(
+        Object.keys(leagueUpdate).length > 0
+          ? await updateLeague({leagueId: created.id, leagueUpdate}).unwrap()
+          : created,
+      );
+      if (created.weekStartDay !== values.weekStartDay) {
+        showToast(
+          'info',
+          'Your first try had gone through, so its week start day stays.',
+        );
+      }
+    },
   });
   return (
     <Screen header={<BackHeader title="Create league" />}>

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {FormikProvider, useFormik} from 'formik';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
+import {shallowEqual} from 'react-redux';
 import {
   Button,
   Card,
@@ -15,28 +16,12 @@ import {
 import {Invite} from '../../components/league/Invite';
 import {LeagueFields} from '../../components/league/LeagueFields';
 import {
+  getFormValues,
   leagueFormSchema,
-  type LeagueFormValues,
+  pickChanges,
 } from '../../components/league/leagueForm';
-import {api, type League, type LeagueUpdate} from '../../services/api';
+import {api, type League} from '../../services/api';
 import {showToast} from '../../utils/toast';
-
-const getFormValues = ({
-  name,
-  weeklyGoal,
-  allowExtra,
-}: League): LeagueFormValues => ({name, weeklyGoal, allowExtra});
-
-/** Leaves out what was not edited, which another device may have changed meanwhile. */
-const pickChanges = (
-  initial: LeagueFormValues,
-  edited: LeagueFormValues,
-): LeagueUpdate =>
-  Object.fromEntries(
-    Object.entries(edited).filter(
-      ([key, value]) => value !== initial[key as keyof LeagueFormValues],
-    ),
-  );
 
 export const LeagueSettingsForm = ({league}: {league: League}) => {
   const leagueId = league.id;
@@ -44,15 +29,29 @@ export const LeagueSettingsForm = ({league}: {league: League}) => {
   const [updateLeague] = api.useUpdateLeagueMutation();
   const [regenerateInvite] = api.useRegenerateInviteMutation();
   const [isConfirmingNewCode, setIsConfirmingNewCode] = useState(false);
+  const savedValues = getFormValues(league);
   const form = useFormik({
-    initialValues: getFormValues(league),
+    initialValues: savedValues,
     validationSchema: leagueFormSchema,
-    onSubmit: async (values, {resetForm}) => {
+    onSubmit: async (values, {setValues}) => {
+      // Another device may have changed the other fields meanwhile.
       const leagueUpdate = pickChanges(form.initialValues, values);
       const updated = await updateLeague({leagueId, leagueUpdate}).unwrap();
-      resetForm({values: getFormValues(updated)});
+      setValues(current => ({
+        ...getFormValues(updated),
+        ...pickChanges(values, current),
+      }));
       showToast('success', 'League updated');
     },
+  });
+
+  // Follows the server like `enableReinitialize`, but keeps unsaved edits.
+  useEffect(() => {
+    if (!shallowEqual(savedValues, form.initialValues)) {
+      const edits = pickChanges(form.initialValues, form.values);
+      form.resetForm({values: savedValues});
+      form.setValues({...savedValues, ...edits});
+    }
   });
 
   return (
