@@ -12,7 +12,12 @@ import {
 } from '../../components';
 import {useOpenLeague} from '../../hooks/useOpenLeague';
 import type {RootScreenProps} from '../../navigation/routes';
-import {api, describeError, hasErrorCode} from '../../services/api';
+import {
+  api,
+  describeError,
+  hasErrorCode,
+  isTemporaryError,
+} from '../../services/api';
 import {typography} from '../../theme';
 import {formatCount, isBlank} from '../../utils/text';
 
@@ -27,7 +32,8 @@ const JoinForm = ({linkedCode}: {linkedCode: string}) => {
   const [previewInvite, preview] = api.usePreviewInviteMutation();
   const [joinLeague, join] = api.useJoinLeagueMutation();
   const error = join.error ?? preview.error;
-  const invite = error ? undefined : preview.data;
+  const isRefused = join.isError && !isTemporaryError(join.error);
+  const invite = isRefused ? undefined : preview.data;
   const joinedLeagueId = join.data?.id ?? preview.data?.leagueId;
 
   useEffect(() => {
