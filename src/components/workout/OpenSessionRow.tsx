@@ -3,6 +3,7 @@ import {useServices} from '../../core/ServicesContext';
 import {useHasPassed} from '../../hooks/useHasPassed';
 import {api, type Session} from '../../services/api';
 import {formatName} from '../../utils/text';
+import {formatTime} from '../../utils/time';
 import {formatKind, joinFacts} from './labels';
 
 interface OpenSessionRowProps {
@@ -15,6 +16,8 @@ export const OpenSessionRow = ({session, showsLeague}: OpenSessionRowProps) => {
   const {playHaptic} = useServices();
   const [requestSelfie] = api.useRequestSelfieMutation();
   const isWindowClosed = useHasPassed(session.requestWindowEndsAt);
+  const endsAt = session.request?.deadlineAt ?? session.requestWindowEndsAt;
+  const hasEnded = useHasPassed(endsAt);
   const name = formatName(session.member);
 
   const askForSelfie = async () => {
@@ -29,10 +32,14 @@ export const OpenSessionRow = ({session, showsLeague}: OpenSessionRowProps) => {
       subtitle={
         <>
           {showsLeague && `${session.leagueName}\n`}
-          <RemainingTime
-            endsAt={session.request?.deadlineAt ?? session.requestWindowEndsAt}
-          />
-          {session.request ? ' left to answer' : ' left to ask'}
+          {hasEnded ? (
+            `Started ${formatTime(session.startedAt)}`
+          ) : (
+            <>
+              <RemainingTime endsAt={endsAt} />
+              {session.request ? ' left to answer' : ' left to ask'}
+            </>
+          )}
         </>
       }
       trailing={

@@ -10,6 +10,7 @@ import {
   DROP_CONNECTION,
   Failure,
   getTimeInMinutes,
+  JONAS,
   launchApp,
   LEAGUE_ID,
   openTab,
@@ -110,6 +111,17 @@ test('a cached request shows as missed after its deadline', async () => {
 
   expect(screen.getByText('Missed')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Take selfie'})).toBeNull();
+});
+
+test('a friend’s cached workout has no countdown after its request window', async () => {
+  await openDashboard({
+    openSessions: [
+      createSession({member: JONAS, requestWindowEndsAt: getTimeInMinutes(-1)}),
+    ],
+  });
+
+  expect(screen.getByText(/^Started /)).toBeOnTheScreen();
+  expect(screen.queryByText(/left to ask/)).toBeNull();
 });
 
 test('a refused away mark is rolled back', async () => {
