@@ -83,13 +83,21 @@ func (s *Service) RemoveMember(ctx context.Context, leagueID, actorID, userID uu
 	})
 }
 
-// TransferOwnership makes another current member the owner.
+// TransferOwnership makes another current member the owner. Naming the current
+// owner changes nothing, so a retry succeeds although its actor is no longer the owner.
 func (s *Service) TransferOwnership(ctx context.Context, leagueID, actorID, newOwnerID uuid.UUID) error {
-	return s.writeAsOwner(ctx, leagueID, actorID, func(write *event.LeagueWrite) error {
+	return s.Log.WriteLeague(ctx, leagueID, actorID, func(write *event.LeagueWrite) error {
+		if write.League.OwnerID == newOwnerID {
+			return nil
+		}
+		if err := write.League.RequireOwner(actorID); err != nil {
+			return err
+		}
 		if err := write.League.RequireMember(newOwnerID); err != nil {
 			return err
 		}
 		write.League.OwnerID = newOwnerID
+		write.Append(model.EventLeagueUpdated, actorID, leagueID)
 		return write.UpdateLeague("OwnerID")
 	})
 }

@@ -152,6 +152,17 @@ func TestTransferMovesTheRoleAndTheInvite(t *testing.T) {
 	assert.Equal(t, league.InviteCode, league.Member.GetDashboard(league).League.InviteCode)
 }
 
+func TestRetriedTransferReturnsTheFirstResult(t *testing.T) {
+	t.Parallel()
+	league := apptest.NewServer(t).CreateLeague()
+	input := api.OwnerInput{UserID: league.Member.ID}
+	first := apptest.Decode[api.League](league.Owner.Put(league.FormatPath("/owner"), input))
+
+	second := apptest.Decode[api.League](league.Owner.Put(league.FormatPath("/owner"), input))
+
+	assert.Equal(t, first, second)
+}
+
 func TestTransferToAMemberWhoIsLeavingIsRefused(t *testing.T) {
 	t.Parallel()
 	league := apptest.NewServer(t).CreateLeague()
