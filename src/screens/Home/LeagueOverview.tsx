@@ -25,29 +25,35 @@ const getSalutation = (now: number) => {
   return hour >= 12 && hour < 18 ? 'Afternoon' : 'Evening';
 };
 
-const describeTasks = ({activeSession, pendingReviews, openSessions}: Home) => {
+const describeTasks = (
+  {activeSession, pendingReviews, openSessions}: Home,
+  now: number,
+) => {
+  // Offline, the cache still holds the tasks whose time has run out.
+  const deadlines = [
+    ...(activeSession?.request ? [activeSession.request.deadlineAt] : []),
+    ...openSessions
+      .filter(session => session.canRequest)
+      .map(session => session.requestWindowEndsAt),
+  ];
   const taskCount =
-    (activeSession?.request ? 1 : 0) +
     pendingReviews.length +
-    openSessions.filter(session => session.canRequest).length;
+    deadlines.filter(deadline => Date.parse(deadline) > now).length;
   return (
     ['You’re all caught up', '1 thing needs you'][taskCount] ??
     `${taskCount} things need you`
   );
 };
 
-const TimelyGreeting = ({
-  firstName,
-  subtitle,
-}: {
-  firstName: string;
-  subtitle: string;
-}) => (
-  <Greeting
-    title={`${getSalutation(useServerTime(60_000))}, ${firstName}`}
-    subtitle={subtitle}
-  />
-);
+const TimelyGreeting = ({firstName, home}: {firstName: string; home: Home}) => {
+  const now = useServerTime(60_000);
+  return (
+    <Greeting
+      title={`${getSalutation(now)}, ${firstName}`}
+      subtitle={describeTasks(home, now)}
+    />
+  );
+};
 
 /** Home for a user with leagues: what needs them, then each league. */
 export const LeagueOverview = ({
@@ -89,7 +95,7 @@ export const LeagueOverview = ({
     <>
       <Hero>
         <OfflineNotice />
-        <TimelyGreeting firstName={firstName} subtitle={describeTasks(home)} />
+        <TimelyGreeting firstName={firstName} home={home} />
         {activeSession?.request && (
           <SelfieRequestCard
             session={activeSession}
