@@ -130,6 +130,22 @@ test('an upload whose response was lost at the deadline is reported as sent', as
   expect(await screen.findByText('Selfie sent')).toBeOnTheScreen();
 });
 
+test('a selfie that is overdue only by an outdated clock offset is still sent', async () => {
+  const {server} = await openPreview(() => {
+    server.clockOffset = 16 * MINUTE;
+    server.routes['GET /requests/request-1'] = () => {
+      server.clockOffset = 0;
+      return createRequestedSession();
+    };
+    server.routes[UPLOAD_ROUTE] = createSelfie();
+    return new Failure(503, 'unavailable');
+  });
+
+  await pressControl('Submit');
+
+  expect(await screen.findByText('Selfie sent')).toBeOnTheScreen();
+});
+
 test('a refused photo shows the reason and returns to the camera', async () => {
   await openPreview(new Failure(413, 'payload_too_large'));
 
