@@ -1,12 +1,13 @@
 import {expect, openLink, relaunchApp, test} from '../support';
 import {createApprovedSelfie, pressButtons} from '../support/account';
-import {createChatLeague, openChat} from '../support/chat';
+import {openChat} from '../support/chat';
+import {createPair} from '../support/steps';
 
 test('acceptance 10: after leaving, the league’s chat, selfies and deep links are no longer available', async ({
   server,
   openPhone,
 }) => {
-  const {maya, jonas, league} = await createChatLeague(server);
+  const {maya, jonas, league} = await createPair(server);
   const selfie = await createApprovedSelfie(league, maya, jonas);
   const message = await maya.sendMessage(league, 'Track on Saturday?');
   const selfieLink = `sweatproof://selfies/${selfie.id}`;

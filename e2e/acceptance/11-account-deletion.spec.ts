@@ -1,12 +1,13 @@
 import {expect, openLink, test} from '../support';
 import {createApprovedSelfie, pressButtons} from '../support/account';
-import {createChatLeague, openChat} from '../support/chat';
+import {openChat} from '../support/chat';
+import {createPair} from '../support/steps';
 
 test('acceptance 11: a deleted account’s images fail to load and its messages show "Deleted user"', async ({
   server,
   openPhone,
 }) => {
-  const {maya, jonas, league} = await createChatLeague(server);
+  const {maya, jonas, league} = await createPair(server);
   const selfie = await createApprovedSelfie(league, jonas, maya);
   const chatImage = await jonas.uploadChatImage(league);
   await jonas.sendMessage(league, 'New shoes', {imageId: chatImage.id});

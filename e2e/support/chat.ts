@@ -3,13 +3,6 @@ import type {League, Message} from '../../src/services/api/api.gen';
 import type {ServerClient, UserClient} from './apiClient';
 import {getButton} from './steps';
 
-/** Like `createPair`, with full names. */
-export const createChatLeague = async (server: ServerClient) => {
-  const maya = await server.createUser('Maya Okafor');
-  const jonas = await server.createUser('Jonas Richter');
-  return {maya, jonas, league: await maya.createLeague({members: [jonas]})};
-};
-
 export const getComposer = (page: Page) =>
   page.getByRole('textbox', {name: 'Message'});
 
