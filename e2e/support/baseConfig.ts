@@ -1,4 +1,5 @@
 import {existsSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import type {PlaywrightTestConfig} from '@playwright/test';
 import {PROJECT_DIRECTORY} from '../../dev/goServer';
@@ -25,7 +26,7 @@ export const baseConfig: PlaywrightTestConfig = {
   globalSetup: require.resolve('./globalSetup'),
   outputDir: path.join(PROJECT_DIRECTORY, 'test-results'),
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
