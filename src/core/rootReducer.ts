@@ -2,7 +2,7 @@ import {combineReducers} from '@reduxjs/toolkit';
 import type {KeyValueStorage} from '../platform';
 import {api} from '../services/api';
 import {createChatReducers} from '../services/chat/reducers';
-import {createNotificationReducers} from '../services/notifications/reducers';
+import {notificationReducers} from '../services/notifications/reducers';
 import {pendingSelfieSlice} from '../services/selfie/pendingSelfieSlice';
 import {preferencesSlice} from '../services/session/preferencesSlice';
 import {sessionSlice} from '../services/session/sessionSlice';
@@ -29,5 +29,5 @@ export const createRootReducer = (storage: KeyValueStorage) =>
       whitelist: ['selfie'],
     }),
     ...createChatReducers(storage),
-    ...createNotificationReducers(storage),
+    ...notificationReducers,
   });

@@ -1,13 +1,16 @@
 import {View} from 'react-native';
-import {useAppDispatch} from '../../core/hooks';
+import {useAppDispatch, useAppSelector} from '../../core/hooks';
 import type {ChatAlertMode, League} from '../../services/api';
-import {setChatAlertMode} from '../../services/notifications/chatAlertMode';
+import {
+  selectChatAlertMode,
+  setChatAlertMode,
+} from '../../services/notifications/alertSettings';
 import type {IconName} from '../Icon';
 import {RadioRow} from '../RadioRow';
 import {Sheet} from '../Sheet';
 import {Text} from '../Text';
 
-export const CHAT_ALERT_MODES: Record<
+const CHAT_ALERT_MODES: Record<
   ChatAlertMode,
   {icon: IconName; title: string; subtitle: string}
 > = {
@@ -30,6 +33,10 @@ export const CHAT_ALERT_MODES: Record<
 
 const MODES: ChatAlertMode[] = ['all', 'mentions', 'muted'];
 
+/** The icon and the title of the league's mode. */
+export const useChatAlertLabel = (league: League) =>
+  CHAT_ALERT_MODES[useAppSelector(state => selectChatAlertMode(state, league))];
+
 interface ChatAlertSheetProps {
   /** Null closes the sheet. */
   league: League | null;
@@ -38,6 +45,9 @@ interface ChatAlertSheetProps {
 
 export const ChatAlertSheet = ({league, onClose}: ChatAlertSheetProps) => {
   const dispatch = useAppDispatch();
+  const selectedMode = useAppSelector(
+    state => league && selectChatAlertMode(state, league),
+  );
   return (
     <Sheet isOpen={league !== null} onClose={onClose} title="Chat alerts">
       <Text variant="caption" color="onSurfaceVariant">
@@ -49,7 +59,7 @@ export const ChatAlertSheet = ({league, onClose}: ChatAlertSheetProps) => {
             <RadioRow
               key={mode}
               {...CHAT_ALERT_MODES[mode]}
-              isSelected={mode === league.chatAlertMode}
+              isSelected={mode === selectedMode}
               onPress={() => {
                 dispatch(setChatAlertMode(league.id, mode));
                 onClose();

@@ -1,7 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import {useAppDispatch, useAppSelector} from '../../core/hooks';
 import {useServices} from '../../core/ServicesContext';
-import {api} from '../../services/api';
+import {
+  selectWorkoutNotif,
+  setWorkoutNotif,
+} from '../../services/notifications/alertSettings';
 import {requestPermission} from '../../services/notifications/permissionSlice';
 import {radius, spacing, useColors} from '../../theme';
 import {Button} from '../Button';
@@ -12,8 +15,7 @@ const useRemedy = () => {
   const dispatch = useAppDispatch();
   const {openSystemSettings} = useServices();
   const permission = useAppSelector(state => state.notificationPermission);
-  const {data: me} = api.useGetMeQuery();
-  const [updateMe] = api.useUpdateMeMutation();
+  const workoutNotif = useAppSelector(selectWorkoutNotif);
 
   if (permission === 'denied') {
     return {
@@ -29,11 +31,11 @@ const useRemedy = () => {
       apply: () => dispatch(requestPermission()),
     };
   }
-  if (me?.workoutNotif === false) {
+  if (workoutNotif === false) {
     return {
       title: 'Workout alerts are off',
       label: 'Turn on workout alerts',
-      apply: () => updateMe({userUpdate: {workoutNotif: true}}).unwrap(),
+      apply: () => dispatch(setWorkoutNotif(true)),
     };
   }
   return null;

@@ -12,12 +12,9 @@ import {
   openTab,
   pressControl,
 } from '../../../dev/testing';
+import {openSettings} from '../../../dev/testing/account';
+import {api} from '../../services/api';
 import {serverReached} from '../../services/sync/connectionSlice';
-
-const openSettings = async () => {
-  await pressControl('Profile');
-  await pressControl('Settings');
-};
 
 describe('selfie request banner', () => {
   const BANNER = {name: 'Jonas wants proof. Open the camera'};
@@ -141,6 +138,18 @@ describe('chat alert sheet', () => {
         {body: {chatAlertMode: 'muted'}},
       ]),
     );
+  });
+
+  test('keeps the new mode over a refetch that predates it', async () => {
+    const {store} = await muteLeague(() => new Promise(() => {}));
+
+    await act(() =>
+      store.dispatch(
+        api.endpoints.getHome.initiate(undefined, {forceRefetch: true}),
+      ),
+    );
+
+    expect(screen.getByText('Chat: muted')).toBeOnTheScreen();
   });
 
   test('rolls back and says so when saving fails', async () => {

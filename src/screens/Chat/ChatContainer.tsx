@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {HeaderButton, LeagueScreen} from '../../components';
 import {
-  CHAT_ALERT_MODES,
   ChatAlertSheet,
+  useChatAlertLabel,
 } from '../../components/notifications/ChatAlertSheet';
 import type {League} from '../../services/api';
 import {formatCount} from '../../utils/text';
@@ -11,10 +11,11 @@ import {LeagueChat} from './LeagueChat';
 
 const AlertButton = ({league}: {league: League}) => {
   const [isOpen, setIsOpen] = useState(false);
+  const {icon} = useChatAlertLabel(league);
   return (
     <>
       <HeaderButton
-        icon={CHAT_ALERT_MODES[league.chatAlertMode].icon}
+        icon={icon}
         label="Chat alerts"
         onPress={() => setIsOpen(true)}
       />

@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import {ListCard, ListRow, SectionTitle, Sheet} from '../../components';
 import {LeaveLeagueSheet} from '../../components/account/LeaveLeagueSheet';
 import {
-  CHAT_ALERT_MODES,
   ChatAlertSheet,
+  useChatAlertLabel,
 } from '../../components/notifications/ChatAlertSheet';
 import type {League} from '../../services/api';
 import {formatCount} from '../../utils/text';
@@ -12,6 +12,24 @@ import {formatCount} from '../../utils/text';
 type OpenSheet =
   | {type: 'picker'; leagueId?: undefined}
   | {type: 'alerts' | 'leave'; leagueId: string};
+
+interface ChatAlertRowProps {
+  league: League;
+  onPress(): void;
+}
+
+const ChatAlertRow = ({league, onPress}: ChatAlertRowProps) => {
+  const {icon, title} = useChatAlertLabel(league);
+  return (
+    <ListRow
+      icon={icon}
+      title={league.name}
+      subtitle={`Chat: ${title.toLowerCase()}`}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+};
 
 export const LeagueSection = ({leagues}: {leagues: League[]}) => {
   const [sheet, setSheet] = useState<OpenSheet>();
@@ -25,14 +43,11 @@ export const LeagueSection = ({leagues}: {leagues: League[]}) => {
         <>
           <SectionTitle>Your leagues</SectionTitle>
           <ListCard>
-            {leagues.map(({id, name, chatAlertMode}) => (
-              <ListRow
-                key={id}
-                icon={CHAT_ALERT_MODES[chatAlertMode].icon}
-                title={name}
-                subtitle={`Chat: ${CHAT_ALERT_MODES[chatAlertMode].title.toLowerCase()}`}
-                hasChevron
-                onPress={() => setSheet({type: 'alerts', leagueId: id})}
+            {leagues.map(league => (
+              <ChatAlertRow
+                key={league.id}
+                league={league}
+                onPress={() => setSheet({type: 'alerts', leagueId: league.id})}
               />
             ))}
             <ListRow

@@ -1,6 +1,7 @@
 // What the user does in a chat.
 import {v4 as createUuid} from 'uuid';
 import type {AppThunk} from '../../core/types';
+import {sendLatestChoice} from '../../utils/sendLatestChoice';
 import {countCharacters, isBlank, TEXT_LIMITS} from '../../utils/text';
 import {showErrorToast} from '../../utils/toast';
 import type {Message} from '../api';
@@ -95,23 +96,15 @@ export const toggleReaction =
     const isAdded = !(pendingChoice ?? getConfirmedChoice());
     dispatch(reactionChosen({messageId, emoji, isAdded}));
     if (pendingChoice !== undefined) {
-      // The earlier call's loop sends this choice, so requests cannot overtake each other.
+      // The earlier call sends this choice.
       return;
     }
     const url = `${getMessageUrl(messageId)}/reactions/${encodeURIComponent(emoji)}`;
-    try {
-      let sentChoice: boolean | undefined;
-      while (getChoice() !== undefined && getChoice() !== sentChoice) {
-        sentChoice = getChoice();
-        await dispatch(
-          requestData({url, method: sentChoice ? 'PUT' : 'DELETE'}),
-        );
-        if (getConfirmedChoice() !== sentChoice) {
-          await dispatch(fetchOwnEvent(leagueId));
-        }
+    await sendLatestChoice(getChoice, async choice => {
+      await dispatch(requestData({url, method: choice ? 'PUT' : 'DELETE'}));
+      if (getConfirmedChoice() !== choice) {
+        await dispatch(fetchOwnEvent(leagueId));
       }
-    } catch (error) {
-      showErrorToast(error);
-    }
+    }).catch(showErrorToast);
     dispatch(reactionSettled({messageId, emoji}));
   };

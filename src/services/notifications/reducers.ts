@@ -1,6 +1,7 @@
-import type {KeyValueStorage} from '../../platform';
+import {pendingAlertSettingsSlice} from './alertSettings';
 import {permissionSlice} from './permissionSlice';
 
-export const createNotificationReducers = (_storage: KeyValueStorage) => ({
+export const notificationReducers = {
   notificationPermission: permissionSlice.reducer,
-});
+  pendingAlertSettings: pendingAlertSettingsSlice.reducer,
+};
