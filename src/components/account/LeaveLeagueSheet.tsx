@@ -1,4 +1,6 @@
-import {api, type League} from '../../services/api';
+import {useAppDispatch} from '../../core/hooks';
+import type {League} from '../../services/api';
+import {leaveLeague} from '../../services/session/thunks';
 import {showToast} from '../../utils/toast';
 import {ConfirmSheet} from '../ConfirmSheet';
 
@@ -23,9 +25,9 @@ export const LeaveLeagueSheet = ({
   onClose,
   onLeft,
 }: LeaveLeagueSheetProps) => {
-  const [leaveLeague] = api.useLeaveLeagueMutation();
+  const dispatch = useAppDispatch();
   const confirmLeave = async ({id, name}: League) => {
-    await leaveLeague({leagueId: id}).unwrap();
+    await dispatch(leaveLeague(id));
     showToast('success', `You left ${name}`);
     onLeft?.();
   };

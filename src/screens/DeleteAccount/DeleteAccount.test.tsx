@@ -13,6 +13,9 @@ import {
   openSettings,
   startPress,
 } from '../../../dev/testing/account';
+import {sessionEnded} from '../../core/actions';
+import {api} from '../../services/api';
+import {signOut} from '../../services/session/thunks';
 
 const SUCCESS_MESSAGE = 'Your account has been deleted';
 const BUTTON = {name: 'Delete my account'};
@@ -81,6 +84,49 @@ test('stays signed in when the server is unreachable', async () => {
 
   expect(await screen.findByText(/Can’t reach/)).toBeOnTheScreen();
   expect(screen.getByRole('button', BUTTON)).toBeEnabled();
+});
+
+describe('after a lost response', () => {
+  const loseResponse = async () => {
+    const app = await typeConfirmation('DELETE');
+    app.server.isOffline = true;
+    await pressControl(BUTTON.name);
+    await screen.findByText(/Can’t reach/);
+    return app;
+  };
+
+  test('a 401 confirms the deletion', async () => {
+    const {server, store} = await loseResponse();
+    server.routes = {'DELETE /me': new Failure(401, 'unauthenticated')};
+    server.isOffline = false;
+
+    await pressControl(BUTTON.name);
+
+    expect(await screen.findByText(SUCCESS_MESSAGE)).toBeOnTheScreen();
+    expect(store.getState().session.userId).toBeNull();
+  });
+
+  test('a 401 confirms nothing once the account has loaded again', async () => {
+    const {server, store} = await loseResponse();
+    server.isOffline = false;
+    await act(() =>
+      store.dispatch(
+        api.endpoints.getMe.initiate(undefined, {forceRefetch: true}),
+      ),
+    );
+
+    await act(async () => store.dispatch(sessionEnded()));
+
+    expect(store.getState().session.userId).toBe(MAYA.id);
+  });
+
+  test('an offline sign-out reports no deletion', async () => {
+    const {store} = await loseResponse();
+
+    await act(() => store.dispatch(signOut()));
+
+    expect(screen.queryByText(SUCCESS_MESSAGE)).toBeNull();
+  });
 });
 
 test('does not report a deletion when the token had expired', async () => {

@@ -11,8 +11,7 @@ import {
   TextField,
 } from '../../components';
 import {useAppDispatch} from '../../core/hooks';
-import {showToast} from '../../utils/toast';
-import {deleteAccount} from './deleteAccount';
+import {deleteAccount} from '../../services/session/accountDeletion';
 
 const CONFIRMATION_WORD = 'DELETE';
 
@@ -23,11 +22,6 @@ export const DeleteAccountContainer = () => {
   const isConfirmed =
     confirmation.normalize('NFKC').trim().toUpperCase() === CONFIRMATION_WORD;
 
-  const confirmDeletion = async () => {
-    await dispatch(deleteAccount());
-    showToast('success', 'Your account has been deleted');
-  };
-
   return (
     <Screen header={<BackHeader title="Delete account" />}>
       <Page
@@ -36,7 +30,7 @@ export const DeleteAccountContainer = () => {
             label="Delete my account"
             variant="danger"
             isDisabled={!isConfirmed}
-            onPress={confirmDeletion}
+            onPress={() => dispatch(deleteAccount())}
           />
         }>
         <SectionTitle>This can’t be undone</SectionTitle>

@@ -4,6 +4,7 @@ import {
   createDashboard,
   createHome,
   createLeague,
+  createUser,
   Failure,
   launchApp,
   LEAGUE_ID,
@@ -15,6 +16,8 @@ import {
   openSettings,
   SIGN_IN_OPTIONS,
 } from '../../../dev/testing/account';
+import {api} from '../../services/api';
+import {draftChanged} from '../../services/chat/draftsSlice';
 
 const LEAVE_ROUTE = `POST /leagues/${LEAGUE_ID}/leave`;
 
@@ -53,6 +56,28 @@ test('moves the switch at once, and back with a toast when saving fails', async 
   await waitFor(() => expect(getSwitch()).toBeChecked());
 });
 
+test('a second press of the switch does not overtake a slow first one', async () => {
+  const delay = createDeferred();
+  const savedValues = [];
+  const {store} = await launchSettings({
+    'PATCH /me': async ({body}) => {
+      if (!body.workoutNotif) {
+        await delay.promise;
+      }
+      savedValues.push(body.workoutNotif);
+      return createUser(body);
+    },
+  });
+  await pressControl(/Workout alerts/, 'switch');
+  await pressControl(/Workout alerts/, 'switch');
+  // A request sent by the second press would arrive before this one.
+  await act(() => store.dispatch(api.endpoints.listBlocks.initiate()));
+
+  delay.resolve();
+
+  await waitFor(() => expect(savedValues).toEqual([false, true]));
+});
+
 test('opens the chat alert mode of a league', async () => {
   await launchSettings(createHomeRoute({chatAlertMode: 'mentions'}));
 
@@ -76,6 +101,27 @@ test('leaves the league that was picked, after a confirmation', async () => {
   await pressControl('Leave league');
 
   expect(await screen.findByText('You left Dawn Patrol')).toBeOnTheScreen();
+});
+
+test('counts a repeat that finds no membership as leaving', async () => {
+  await launchSettings({[LEAVE_ROUTE]: new Failure(404, 'not_found')});
+  await pressControl('Leave league');
+
+  await pressControl('Leave league');
+
+  expect(await screen.findByText('You left Dawn Patrol')).toBeOnTheScreen();
+});
+
+test('erases a left league before the refetch returns', async () => {
+  const {server, store} = await launchSettings({[LEAVE_ROUTE]: null});
+  store.dispatch(draftChanged({leagueId: LEAGUE_ID, text: 'Unsent'}));
+  server.routes['GET /leagues'] = () => new Promise(() => {});
+  await pressControl('Leave league');
+
+  await pressControl('Leave league');
+
+  await screen.findByText('You left Dawn Patrol');
+  expect(store.getState().drafts.byLeagueId).toEqual({});
 });
 
 test.each([

@@ -10,11 +10,14 @@ import {
 import type {StartListening} from '../../core/types';
 import {api} from '../api';
 import {selectServerTime} from '../sync/connectionSlice';
+import {addAccountDeletionListeners} from './accountDeletion';
 import {tokenRenewed} from './sessionSlice';
 
 const RENEWAL_LEAD_TIME = 60 * millisecondsInDay;
 
 export const addSessionListeners = (startListening: StartListening) => {
+  addAccountDeletionListeners(startListening);
+
   startListening({
     matcher: isAnyOf(sessionStarted, appResumed),
     effect: async (_action, {dispatch, getState, extra}) => {

@@ -15,6 +15,8 @@ export interface SessionState {
   visibilityVersion: number | null;
   /** The user's leagues when Home was last fetched. */
   leagueIds: string[];
+  /** A request to delete the account got no response, so it may have succeeded. */
+  isDeletionUnanswered: boolean;
 }
 
 const initialState: SessionState = {
@@ -24,6 +26,7 @@ const initialState: SessionState = {
   suggestedName: '',
   visibilityVersion: null,
   leagueIds: [],
+  isDeletionUnanswered: false,
 };
 
 export const sessionSlice = createSlice({
@@ -41,6 +44,12 @@ export const sessionSlice = createSlice({
     },
     leagueIdsObserved(state, action: PayloadAction<string[]>) {
       state.leagueIds = action.payload;
+    },
+    deletionUnanswered(state) {
+      state.isDeletionUnanswered = true;
+    },
+    deletionDismissed(state) {
+      state.isDeletionUnanswered = false;
     },
   },
   extraReducers: builder =>
@@ -68,4 +77,6 @@ export const {
   nameSuggested,
   visibilityVersionObserved,
   leagueIdsObserved,
+  deletionUnanswered,
+  deletionDismissed,
 } = sessionSlice.actions;

@@ -1,12 +1,13 @@
 import {jwtDecode} from 'jwt-decode';
 import {
   accountDataErased,
+  leagueAccessEnded,
   sessionEnded,
   sessionStarted,
 } from '../../core/actions';
 import type {AppThunk} from '../../core/types';
-import {api, type Provider} from '../api';
-import {nameSuggested} from './sessionSlice';
+import {api, hasErrorCode, type Provider} from '../api';
+import {leagueIdsObserved, nameSuggested} from './sessionSlice';
 
 export const restoreSession =
   (): AppThunk<Promise<void>> =>
@@ -65,3 +66,19 @@ export const signOut = (): AppThunk<Promise<void>> => async dispatch => {
   await dispatch(api.endpoints.signOut.initiate(undefined, {track: false}));
   dispatch(eraseSession());
 };
+
+/** Erases the league's data at once, since the refetch of Home may not arrive. */
+export const leaveLeague =
+  (leagueId: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const {error} = await dispatch(
+      api.endpoints.leaveLeague.initiate({leagueId}, {track: false}),
+    );
+    // A repeat after a lost response finds no membership.
+    if (error && !hasErrorCode(error, 'not_found')) {
+      throw error;
+    }
+    const {leagueIds} = getState().session;
+    dispatch(leagueIdsObserved(leagueIds.filter(id => id !== leagueId)));
+    dispatch(leagueAccessEnded(leagueId));
+  };
