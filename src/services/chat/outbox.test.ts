@@ -1,4 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {
   createAccessToken,
   createSelfie,
@@ -12,6 +13,7 @@ import {
   launchChat,
   LEAGUE_PATH,
   listBubbleTexts,
+  longPressBubble,
   openChatTab,
   sendMessage,
 } from '../../../dev/testing/launchChat';
@@ -87,6 +89,19 @@ test('the message’s own event stands for its acknowledgement', async () => {
   expect(app.store.getState().outbox.entries).toEqual([]);
 });
 
+test('a message deleted while sending is deleted on the server if it arrived', async () => {
+  const app = await sendOverSocket('Oops');
+  const receipt = app.chat.accept(app.input);
+  const {id} = receipt.message;
+  app.server.routes[`DELETE /messages/${id}`] = () => app.chat.delete(id);
+  await longPressBubble('Oops');
+  await pressControl('Delete message');
+
+  await app.emitFrame({type: 'message.acknowledged', receipt});
+
+  await waitFor(() => expect(listTexts(app)).toEqual([]));
+});
+
 test('queued messages survive a restart and keep their order', async () => {
   const app = await queueOffline('One', 'Two', 'Three');
 
@@ -131,6 +146,14 @@ describe('a refused message', () => {
       'Not sent. You’re not allowed to do that.',
     );
     expect(listBubbleTexts()).toEqual(['Hello']);
+  });
+
+  test('is announced', async () => {
+    await sendRefusedMessage();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringMatching(/^Not sent/),
+    );
   });
 
   test('does not hold back later messages', async () => {

@@ -12,7 +12,7 @@ import {
   type MessageReceipt,
 } from '../api';
 import {socketClosed, socketOpened} from '../sync/connectionSlice';
-import {eventsReceived, snapshotLoaded} from './chatSlice';
+import {eventsReceived, pageLoaded, snapshotLoaded} from './chatSlice';
 import {photoUploadProgressed} from './chatStatusSlice';
 import {
   imageIdChanged,
@@ -24,8 +24,10 @@ import {
   type StoredPhoto,
 } from './outboxSlice';
 import {getLeagueUrl, requestData} from './requests';
+import {selectMessage} from './selectors';
 import {verifyAccess} from './synchronization';
 import {TaskRunner} from './TaskRunner';
+import {deleteMessage} from './thunks';
 
 const ACKNOWLEDGEMENT_TIMEOUT = 5000;
 
@@ -133,6 +135,16 @@ const drainOutbox = async (listenerApi: ListenerApi, leagueId: string) => {
   await drainOutbox(listenerApi, leagueId);
 };
 
+/** The messages that reached the server although the user deleted them while they were sending. */
+const listDiscardedMessages = ({chat, outbox, session}: RootState) =>
+  Object.values(chat.windows).flatMap(({messages}) =>
+    messages.filter(
+      ({senderId, clientId}) =>
+        senderId === session.userId &&
+        outbox.discardedClientIds.includes(clientId),
+    ),
+  );
+
 const listFileNames = ({outbox, drafts}: RootState) =>
   [...outbox.entries, ...Object.values(drafts.byLeagueId)].flatMap(
     ({photo}) => photo?.fileName ?? [],
@@ -175,6 +187,29 @@ export const addOutboxListeners = (startListening: StartListening) => {
           ),
         )
         .forEach(({clientId}) => dispatch(messageDelivered({clientId})));
+    },
+  });
+
+  startListening({
+    predicate: (action, state) =>
+      state.outbox.discardedClientIds.length > 0 &&
+      isAnyOf(
+        sessionStarted,
+        messageDelivered,
+        eventsReceived,
+        snapshotLoaded,
+        pageLoaded,
+      )(action),
+    effect: async (_action, {dispatch, getState}) => {
+      await Promise.all(
+        listDiscardedMessages(getState()).map(message =>
+          runner.run(message.id, async () => {
+            if (selectMessage(getState(), message.leagueId, message.id)) {
+              await dispatch(deleteMessage(message));
+            }
+          }),
+        ),
+      );
     },
   });
 

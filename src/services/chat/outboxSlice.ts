@@ -29,11 +29,15 @@ export interface OutboxEntry {
 interface OutboxState {
   /** In sending order. */
   entries: OutboxEntry[];
+  /** The latest entries that the user deleted. The server may have received them. */
+  discardedClientIds: string[];
 }
 
 type EntryAction<Changes> = PayloadAction<{clientId: string} & Changes>;
 
-const initialState: OutboxState = {entries: []};
+const MAX_DISCARDED_COUNT = 50;
+
+const initialState: OutboxState = {entries: [], discardedClientIds: []};
 
 const updateEntry = (
   state: OutboxState,
@@ -63,8 +67,12 @@ export const outboxSlice = createSlice({
       updateEntry(state, payload),
     messageRetried: (state, {payload: clientId}: PayloadAction<string>) =>
       updateEntry(state, {clientId, error: undefined}),
-    messageDiscarded: (state, {payload}: PayloadAction<string>) =>
-      removeEntry(state, payload),
+    messageDiscarded(state, {payload: clientId}: PayloadAction<string>) {
+      removeEntry(state, clientId);
+      state.discardedClientIds = [...state.discardedClientIds, clientId].slice(
+        -MAX_DISCARDED_COUNT,
+      );
+    },
     messageDelivered: (state, {payload}: PayloadAction<MessageReceipt>) =>
       removeEntry(state, payload.clientId),
   },

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {Button, Icon, Text} from '../../../components';
+import {Button, ErrorText, Icon, Text} from '../../../components';
 import {useAppDispatch} from '../../../core/hooks';
 import {describeError} from '../../../services/api';
 import {
@@ -24,12 +24,8 @@ export const DeliveryStatus = ({entry}: {entry: OutboxEntry}) => {
   }
   return (
     <>
-      <Text role="alert" variant="caption" color="error" style={styles.error}>
-        <Text variant="captionStrong" color="error">
-          Not sent.
-        </Text>{' '}
-        {describeError(error)}
-      </Text>
+      <ErrorText
+        style={styles.error}>{`Not sent. ${describeError(error)}`}</ErrorText>
       <View style={styles.buttons}>
         <Button
           label="Delete"
