@@ -1,4 +1,5 @@
 import type {PressHandler} from '../hooks/useAsyncPress';
+import {useCloseAfter} from '../hooks/useCloseAfter';
 import {Button} from './Button';
 import {Illustration, type IllustrationProps} from './Illustration';
 import {Sheet} from './Sheet';
@@ -22,10 +23,7 @@ export const ConfirmSheet = ({
   onClose,
   ...illustration
 }: ConfirmSheetProps) => {
-  const confirmAndClose = async () => {
-    await onConfirm();
-    onClose();
-  };
+  const closeAfter = useCloseAfter(isOpen, onClose);
   return (
     <Sheet isOpen={isOpen} onClose={onClose}>
       <Illustration
@@ -35,7 +33,7 @@ export const ConfirmSheet = ({
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
-        onPress={confirmAndClose}
+        onPress={() => closeAfter(onConfirm)}
       />
       <Button label={cancelLabel} variant="neutral" onPress={onClose} />
     </Sheet>

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useBlocking} from '../../hooks/useBlocking';
+import {useCloseAfter} from '../../hooks/useCloseAfter';
 import {api, type League, type Person} from '../../services/api';
 import {formatName} from '../../utils/text';
 import {showToast} from '../../utils/toast';
@@ -28,6 +29,7 @@ export const MemberMenu = ({
   onRemoved,
 }: MemberMenuProps) => {
   const {isBlocked, unblockPerson} = useBlocking();
+  const closeAfter = useCloseAfter(person !== null, onClose);
   const [removeMember] = api.useRemoveMemberMutation();
   const [transferOwnership] = api.useTransferOwnershipMutation();
   const [choice, setChoice] = useState<{
@@ -78,7 +80,7 @@ export const MemberMenu = ({
                 icon="account-check-outline"
                 tone="neutral"
                 title="Unblock"
-                onPress={() => unblockPerson(person).then(onClose)}
+                onPress={() => closeAfter(() => unblockPerson(person))}
               />
             ) : (
               <ListRow

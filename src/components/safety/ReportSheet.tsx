@@ -1,5 +1,6 @@
 import {useRef, useState} from 'react';
 import {useBlocking} from '../../hooks/useBlocking';
+import {useCloseAfter} from '../../hooks/useCloseAfter';
 import {api, type Person, type ReportTargetType} from '../../services/api';
 import {formatName} from '../../utils/text';
 import {showToast} from '../../utils/toast';
@@ -37,6 +38,7 @@ export const ReportSheet = ({
 }: ReportSheetProps) => {
   const [createReport] = api.useCreateReportMutation();
   const {isBlocked} = useBlocking();
+  const closeAfter = useCloseAfter(target !== null, onClose);
   const [personToBlock, setPersonToBlock] = useState<Person | null>(null);
   // A sheet that was dismissed by accident reopens with what was typed.
   const draftsByTargetId = useRef(new Map<string, ReportValues>()).current;
@@ -46,9 +48,8 @@ export const ReportSheet = ({
     {reason, note}: Required<ReportValues>,
   ) => {
     const reportInput = {...subject, reason, note: note.trim() || undefined};
-    await createReport({reportInput}).unwrap();
+    await closeAfter(() => createReport({reportInput}).unwrap());
     showToast('success', 'Report sent. Thank you.');
-    onClose();
     onReported?.();
     draftsByTargetId.delete(subject.targetId);
     if (subject.targetType === 'member' && !isBlocked(author)) {
