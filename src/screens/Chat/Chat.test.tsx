@@ -11,6 +11,7 @@ import {
   createProgress,
   createRoutes,
   createSelfie,
+  createUser,
   Failure,
   JONAS,
   launchApp,
@@ -18,6 +19,7 @@ import {
   openTab,
   pressControl,
 } from '../../../dev/testing';
+import {createDeferred, startPress} from '../../../dev/testing/account';
 import {FakeChat} from '../../../dev/testing/FakeChat';
 import {
   findBubble,
@@ -115,6 +117,43 @@ describe('the list', () => {
     await pressControl('View photo');
 
     expect(await screen.findByRole('img', {name: 'Photo'})).toBeOnTheScreen();
+  });
+});
+
+describe('without a connection', () => {
+  test('a message sent from older history shows as sending', async () => {
+    const chat = new FakeChat();
+    chat.send(JONAS, 'Hello');
+    const {server} = await launchChat(chat, {
+      [`GET ${LEAGUE_PATH}/messages`]: ({query}) =>
+        query.after
+          ? new Promise(() => {})
+          : {...chat.getPage(), hasNewer: true},
+    });
+    server.isOffline = true;
+
+    await sendMessage('Hi');
+
+    expect(await screen.findByText('Sending')).toBeOnTheScreen();
+  });
+
+  test('a link opens its message when the connection is back', async () => {
+    const {chat, server, services, connect} = await launchChat();
+    const {message} = chat.send(JONAS, 'Linked');
+    server.isOffline = true;
+    await act(async () =>
+      services.links.emitUrl(
+        `sweatproof:/${LEAGUE_PATH}/messages/${message.id}`,
+      ),
+    );
+    await screen.findByText(/Can’t reach/);
+    server.isOffline = false;
+
+    await connect();
+
+    expect(await screen.findByTestId('highlighted-message')).toHaveTextContent(
+      /Linked/,
+    );
   });
 });
 
@@ -288,6 +327,56 @@ describe('a long press', () => {
     await pressControl('Delete message');
 
     expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+  });
+});
+
+describe('on a slow connection', () => {
+  const launchWithQuote = async routes => {
+    const chat = new FakeChat();
+    const {message} = chat.send(JONAS, 'Rude');
+    chat.send(MAYA, 'Stop', {replyToId: message.id});
+    await launchChat(chat, routes);
+    await longPressBubble('Rude');
+  };
+
+  test('a blocked member’s messages and quotes go before the refetch', async () => {
+    await launchWithQuote({
+      [`PUT /me/blocks/${JONAS.id}`]: createUser({blockedIds: [JONAS.id]}),
+    });
+    await pressControl(/Block Jonas$/);
+
+    await pressControl('Block');
+
+    await waitFor(() => expect(listBubbleTexts()).toEqual(['Stop']));
+    expect(screen.getByText('Message hidden')).toBeOnTheScreen();
+  });
+
+  test('a reported message goes before the refetch', async () => {
+    await launchWithQuote({'POST /reports': null});
+    await pressControl(/Report$/);
+    await pressControl('Spam', 'radio');
+
+    await pressControl('Send report');
+
+    await waitFor(() => expect(listBubbleTexts()).toEqual(['Stop']));
+  });
+
+  test('a late response leaves the next sheet open', async () => {
+    const response = createDeferred();
+    await launchWithQuote({
+      [`PUT /me/blocks/${JONAS.id}`]: () => response.promise,
+    });
+    await pressControl(/Block Jonas$/);
+    await startPress('Block');
+    await pressControl('Cancel');
+    await longPressBubble('Stop');
+
+    response.resolve(createUser({blockedIds: [JONAS.id]}));
+
+    await screen.findByText('Jonas is blocked');
+    // An open sheet hides the list from screen readers.
+    await act(async () => {});
+    expect(listBubbleTexts()).toEqual([]);
   });
 });
 

@@ -1,7 +1,7 @@
 import {useMemo, useRef, useState} from 'react';
 import {StyleSheet, View, type TextInput} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
-import {ErrorView, OfflineNotice, StateView} from '../../components';
+import {Badge, ErrorView, OfflineNotice, StateView} from '../../components';
 import {useAppDispatch, useAppSelector} from '../../core/hooks';
 import {useUserId} from '../../hooks/useUserId';
 import {api, type Member} from '../../services/api';
@@ -46,20 +46,11 @@ const Conversation = ({
     () =>
       buildRows(
         messages,
-        entries.filter(
-          entry => entry.leagueId === leagueId && newerCursor === null,
-        ),
+        entries.filter(entry => entry.leagueId === leagueId),
         userId,
         position.divider?.messageId,
       ),
-    [
-      messages,
-      entries,
-      leagueId,
-      newerCursor,
-      userId,
-      position.divider?.messageId,
-    ],
+    [messages, entries, leagueId, userId, position.divider?.messageId],
   );
 
   const chat = useMemo((): Chat => {
@@ -97,6 +88,14 @@ const Conversation = ({
     }
   };
 
+  const showSentMessage = () => {
+    // The unsent message follows the window, even if the latest page fails to load.
+    listRef.current?.scrollToEnd();
+    if (newerCursor !== null) {
+      jumpToLatest();
+    }
+  };
+
   return (
     <ChatContext value={chat}>
       <KeyboardAvoidingView
@@ -122,9 +121,18 @@ const Conversation = ({
           />
         )}
         <View style={styles.notice}>
-          <OfflineNotice />
+          {position.isSeeking ? (
+            <Badge
+              label="Loading messages…"
+              tone="primary"
+              icon="clock-outline"
+              style={styles.progress}
+            />
+          ) : (
+            <OfflineNotice />
+          )}
         </View>
-        <Composer inputRef={inputRef} onSent={showLatest} />
+        <Composer inputRef={inputRef} onSent={showSentMessage} />
       </KeyboardAvoidingView>
       <MessageSheets sheet={sheet} onClose={() => setSheet(null)} />
     </ChatContext>
@@ -165,4 +173,5 @@ const styles = StyleSheet.create({
     right: CHAT_MARGIN,
     pointerEvents: 'none',
   },
+  progress: {alignSelf: 'center'},
 });

@@ -4,12 +4,13 @@ import {
   sessionEnded,
   visibilityChanged,
 } from '../../core/actions';
-import type {LeagueEvent, MessagePage, ReadState} from '../api/api.gen';
+import {api, type LeagueEvent, type MessagePage, type ReadState} from '../api';
 import {
   addPage,
   addSentMessage,
   applyEvent,
   createWindow,
+  hideMessages,
   type MessageWindow,
   type PageDirection,
 } from './messageWindow';
@@ -134,7 +135,24 @@ export const chatSlice = createSlice({
         delete state.readStates[leagueId];
         delete state.seenSequences[leagueId];
       })
-      .addCase(sessionEnded, () => initialState),
+      .addCase(sessionEnded, () => initialState)
+      .addMatcher(api.endpoints.blockUser.matchFulfilled, (state, {meta}) => {
+        const {userId} = meta.arg.originalArgs;
+        Object.keys(state.windows).forEach(leagueId =>
+          updateWindow(state, leagueId, current =>
+            hideMessages(current, ({senderId}) => senderId === userId),
+          ),
+        );
+      })
+      .addMatcher(
+        api.endpoints.createReport.matchFulfilled,
+        (state, {meta}) => {
+          const {leagueId, targetId} = meta.arg.originalArgs.reportInput;
+          updateWindow(state, leagueId, current =>
+            hideMessages(current, ({id}) => id === targetId),
+          );
+        },
+      ),
 });
 
 export const {

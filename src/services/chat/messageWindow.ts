@@ -132,3 +132,18 @@ export const addSentMessage = (
   message.sequence > current.sequence
     ? {...current, messages: upsertMessage(current, message)}
     : current;
+
+/** Hides the matching messages and their quotes until a snapshot replaces the window. */
+export const hideMessages = (
+  current: MessageWindow,
+  isHidden: (message: Pick<Quote, 'id' | 'senderId'>) => boolean,
+): MessageWindow => ({
+  ...current,
+  messages: current.messages
+    .filter(message => !isHidden(message))
+    .map(message =>
+      message.replyTo && isHidden(message.replyTo)
+        ? {...message, replyTo: {id: message.replyTo.id, state: 'hidden'}}
+        : message,
+    ),
+});

@@ -12,7 +12,6 @@ import {
 } from '../../../services/chat/thunks';
 import {MIN_TOUCH_SIZE, radius, useColors} from '../../../theme';
 import {formatCount, TEXT_LIMITS} from '../../../utils/text';
-import {showErrorToast} from '../../../utils/toast';
 import {useChat} from '../ChatContext';
 import {CHAT_MARGIN} from '../metrics';
 import {DraftAttachments} from './DraftAttachments';
@@ -41,7 +40,7 @@ const LengthNotice = ({draft}: {draft: Draft}) => {
 
 interface ComposerProps {
   inputRef: RefObject<TextInput | null>;
-  onSent(): Promise<void>;
+  onSent(): void;
 }
 
 export const Composer = ({inputRef, onSent}: ComposerProps) => {
@@ -57,7 +56,7 @@ export const Composer = ({inputRef, onSent}: ComposerProps) => {
 
   const send = () => {
     dispatch(sendDraft(leagueId));
-    onSent().catch(showErrorToast);
+    onSent();
   };
 
   return (

@@ -1,7 +1,8 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useCallback, useEffect, useEffectEvent, useMemo, useState} from 'react';
-import {useAppDispatch, useAppStore} from '../../../core/hooks';
+import {useAppDispatch, useAppSelector, useAppStore} from '../../../core/hooks';
 import type {TabScreenProps} from '../../../navigation/routes';
+import {hasErrorCode} from '../../../services/api';
 import type {MessageWindow} from '../../../services/chat/messageWindow';
 import {selectMessage} from '../../../services/chat/selectors';
 import {
@@ -39,6 +40,9 @@ export const useListPosition = (
   });
   const [highlight, setHighlight] = useState<{messageId: string}>();
   const [isSeeking, setIsSeeking] = useState(false);
+  /** The jump that failed for lack of a connection. Without `messageId`, to the end. */
+  const [failedJump, setFailedJump] = useState<{messageId?: string}>();
+  const isOffline = useAppSelector(state => state.connection.isOffline);
   /** The visit during which the list may no longer move to the divider. */
   const [settledVisit, setSettledVisit] = useState<Visit>();
 
@@ -63,25 +67,36 @@ export const useListPosition = (
     },
     [dispatch, leagueId],
   );
-  const jumpToMessage = useCallback(
-    async (messageId: string) => {
+  const jumpTo = useCallback(
+    async (messageId?: string) => {
+      setFailedJump(undefined);
       try {
         if (!selectMessage(store.getState(), leagueId, messageId)) {
           await seek({around: messageId});
         }
-        setHighlight({messageId});
+        setHighlight(messageId === undefined ? undefined : {messageId});
         startAt(messageId);
       } catch (error) {
         showErrorToast(error);
+        if (hasErrorCode(error, 'network')) {
+          setFailedJump({messageId});
+        }
       }
     },
     [leagueId, seek, startAt, store],
   );
-  const jumpToLatest = async () => {
+  const jumpToLatest = () => {
     setSettledVisit(visit);
-    await seek({});
-    startAt();
+    return jumpTo();
   };
+
+  useEffect(() => {
+    if (!isOpen) {
+      setFailedJump(undefined);
+    } else if (failedJump && !isOffline) {
+      jumpTo(failedJump.messageId);
+    }
+  }, [failedJump, isOffline, isOpen, jumpTo]);
 
   if (divider && settledVisit !== visit && !isSeeking) {
     setSettledVisit(visit);
@@ -107,11 +122,11 @@ export const useListPosition = (
 
   useEffect(() => {
     if (linkedId) {
-      jumpToMessage(linkedId);
+      jumpTo(linkedId);
       // Clearing it lets the same link work again.
       navigation.setParams({messageId: undefined});
     }
-  }, [jumpToMessage, linkedId, navigation]);
+  }, [jumpTo, linkedId, navigation]);
 
   useEffect(() => {
     if (highlight) {
@@ -126,10 +141,13 @@ export const useListPosition = (
     highlightedId: highlight?.messageId,
     divider,
     isSeeking,
-    jumpToMessage,
+    jumpToMessage: jumpTo,
     jumpToLatest,
-    /** Keeps a divider that appears later from moving the list. */
-    holdPosition: () => setSettledVisit(visit),
+    /** Keeps a divider that appears later, or a repeated jump, from moving the list. */
+    holdPosition: () => {
+      setSettledVisit(visit);
+      setFailedJump(undefined);
+    },
   };
 };
 
