@@ -1,3 +1,5 @@
+import type {Page} from '@playwright/test';
+import type {League} from '../src/services/api/api.gen';
 import {
   expect,
   openLink,
@@ -5,27 +7,47 @@ import {
   setNotificationPermission,
   signInThroughIssuer,
   tapNotification,
-  test,
+  test as baseTest,
   waitForPush,
   waitForRegistration,
-  type ServerClient,
+  type UserClient,
 } from './support';
 
-/** Jonas is in two of Maya's leagues, and `league` is not his first. */
-const createLeagues = async (server: ServerClient) => {
-  const maya = await server.createUser('Maya Okafor');
-  const jonas = await server.createUser('Jonas Richter');
-  await maya.createLeague({name: 'Office Lifters', members: [jonas]});
-  return {maya, jonas, league: await maya.createLeague({members: [jonas]})};
-};
+interface Fixtures {
+  maya: UserClient;
+  jonas: UserClient;
+  /** Jonas is in two of Maya's leagues, and this is not his first. */
+  league: League;
+  /** The phone of Jonas, whose device token the server has. */
+  jonasPage: Page;
+}
+
+const test = baseTest.extend<Fixtures>({
+  maya: async ({server}, provide) =>
+    provide(await server.createUser('Maya Okafor')),
+  jonas: async ({server}, provide) =>
+    provide(await server.createUser('Jonas Richter')),
+  league: [
+    async ({maya, jonas}, provide) => {
+      await maya.createLeague({name: 'Office Lifters', members: [jonas]});
+      await provide(await maya.createLeague({members: [jonas]}));
+    },
+    {auto: true},
+  ],
+  jonasPage: async ({jonas, openPhone}, provide) => {
+    const page = await openPhone(jonas);
+    await waitForRegistration(page);
+    await provide(page);
+  },
+});
 
 test('a cold-start tap opens and highlights an uncached message 500 back', async ({
   server,
-  openPhone,
+  maya,
+  jonas,
+  league,
+  jonasPage: page,
 }) => {
-  const {maya, jonas, league} = await createLeagues(server);
-  const page = await openPhone(jonas);
-  await waitForRegistration(page);
   await page.goto(new URL('/oauth.html', page.url()).href);
   await maya.sendMessage(league, 'The key is under the mat');
   const push = await waitForPush(server, jonas, 'message.new');
@@ -46,11 +68,11 @@ test('a cold-start tap opens and highlights an uncached message 500 back', async
 
 test('a cold-start tap on a request opens the camera, and closing it leads Home', async ({
   server,
-  openPhone,
+  maya,
+  jonas,
+  league,
+  jonasPage: page,
 }) => {
-  const {maya, jonas, league} = await createLeagues(server);
-  const page = await openPhone(jonas);
-  await waitForRegistration(page);
   await maya.requestSelfie(await jonas.startSession(league));
 
   await relaunchFromNotification(
@@ -68,9 +90,11 @@ test('a cold-start tap on a request opens the camera, and closing it leads Home'
 
 test('the reminder arrives five minutes before the deadline', async ({
   server,
+  maya,
+  jonas,
+  league,
   openPhone,
 }) => {
-  const {maya, jonas, league} = await createLeagues(server);
   await waitForRegistration(await openPhone(jonas));
   await maya.requestSelfie(await jonas.startSession(league));
 
@@ -83,11 +107,11 @@ test('the reminder arrives five minutes before the deadline', async ({
 
 test('a tap on a started workout leaves a pushed screen for that league', async ({
   server,
-  openPhone,
+  maya,
+  jonas,
+  league,
+  jonasPage: page,
 }) => {
-  const {maya, jonas, league} = await createLeagues(server);
-  const page = await openPhone(jonas);
-  await waitForRegistration(page);
   await page.getByRole('button', {name: 'Profile'}).click();
   await maya.startSession(league, 'run');
 
@@ -105,8 +129,12 @@ test('a tap on a started workout leaves a pushed screen for that league', async 
   );
 });
 
-test('a selfie link waits for sign-in', async ({server, openPhone}) => {
-  const {maya, jonas, league} = await createLeagues(server);
+test('a selfie link waits for sign-in', async ({
+  maya,
+  jonas,
+  league,
+  openPhone,
+}) => {
   const selfie = await maya.submitSelfie(
     await jonas.requestSelfie(await maya.startSession(league)),
   );
@@ -122,10 +150,9 @@ test('a selfie link waits for sign-in', async ({server, openPhone}) => {
 });
 
 test('an invite link waits for sign-in and profile setup', async ({
-  server,
+  league,
   openPhone,
 }) => {
-  const {league} = await createLeagues(server);
   const page = await openPhone(null, {
     link: `sweatproof://invite/${league.inviteCode}`,
   });
@@ -139,9 +166,11 @@ test('an invite link waits for sign-in and profile setup', async ({
 
 test('every link into a league shows "No longer available" to an outsider', async ({
   server,
+  maya,
+  jonas,
+  league,
   openPhone,
 }) => {
-  const {maya, jonas, league} = await createLeagues(server);
   const session = await jonas.requestSelfie(await maya.startSession(league));
   const paths = [
     `requests/${session.request!.id}`,
@@ -165,9 +194,9 @@ test('every link into a league shows "No longer available" to an outsider', asyn
 
 test('a refusal after joining shows at Start Workout until the system allows notifications', async ({
   server,
+  league,
   openPhone,
 }) => {
-  const {league} = await createLeagues(server);
   const page = await openPhone(await server.createUser('Alex Rivera'));
   await setNotificationPermission(page, 'undetermined');
   await openLink(page, `sweatproof://invite/${league.inviteCode}`);
@@ -182,12 +211,11 @@ test('a refusal after joining shows at Start Workout until the system allows not
 });
 
 test('the phone frame lists a push and simulates its tap', async ({
-  server,
-  openPhone,
+  maya,
+  jonas,
+  league,
+  jonasPage: page,
 }) => {
-  const {maya, jonas, league} = await createLeagues(server);
-  const page = await openPhone(jonas);
-  await waitForRegistration(page);
   await maya.requestSelfie(await jonas.startSession(league));
   await page.setViewportSize({width: 1200, height: 900});
   await page.reload();
