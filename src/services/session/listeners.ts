@@ -9,11 +9,16 @@ import {
 } from '../../core/actions';
 import type {StartListening} from '../../core/types';
 import {api} from '../api';
-import {selectServerTime} from '../sync/connectionSlice';
+import {
+  selectServerTime,
+  socketClosed,
+  socketOpened,
+} from '../sync/connectionSlice';
 import {addAccountDeletionListeners} from './accountDeletion';
 import {tokenRenewed} from './sessionSlice';
 
 const RENEWAL_LEAD_TIME = 60 * millisecondsInDay;
+const TOKEN_CHECK_INTERVAL = 15_000;
 
 export const addSessionListeners = (startListening: StartListening) => {
   addAccountDeletionListeners(startListening);
@@ -36,6 +41,24 @@ export const addSessionListeners = (startListening: StartListening) => {
         dispatch(tokenRenewed(data.accessToken));
         await extra.services.tokenStorage.save(data.accessToken);
       }
+    },
+  });
+
+  // A handshake that gets a 401 looks like any other failure to connect, so only
+  // a request can reveal a token that was revoked while the socket was closed.
+  startListening({
+    actionCreator: socketClosed,
+    effect: async (_action, {condition, dispatch, getState}) => {
+      if (getState().session.status !== 'signedIn') {
+        return;
+      }
+      const options = {forceRefetch: true, subscribe: false};
+      const timer = setInterval(
+        () => dispatch(api.endpoints.getMe.initiate(undefined, options)),
+        TOKEN_CHECK_INTERVAL,
+      );
+      await condition(isAnyOf(socketOpened, sessionEnded));
+      clearInterval(timer);
     },
   });
 

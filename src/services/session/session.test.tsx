@@ -7,7 +7,7 @@ import {
   launchApp,
   MAYA,
 } from '../../../dev/testing';
-import {refreshAll} from '../api';
+import {api, refreshAll} from '../api';
 import {workoutKindChosen} from './preferencesSlice';
 import {signOut} from './thunks';
 
@@ -24,6 +24,25 @@ test('a 401 clears the token and returns to Sign-in', async () => {
 
   expect(await screen.findByText('You’ve been signed out')).toBeOnTheScreen();
   expect(services.tokenStorage.accessToken).toBeNull();
+});
+
+test('a token revoked while the socket is closed is cleared', async () => {
+  const {server, services, store} = await launchApp({
+    routes: {'GET /auth/providers': {providers: []}},
+  });
+  await screen.findByText('Dawn Patrol');
+  await waitFor(() =>
+    expect(store.dispatch(api.util.getRunningQueriesThunk())).toEqual([]),
+  );
+  await act(async () => services.sockets[0].emitOpen());
+  server.routes['GET /me'] = new Failure(401, 'unauthenticated');
+
+  jest.useFakeTimers();
+  await act(async () => services.sockets[0].emitClose());
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  jest.useRealTimers();
+
+  await waitFor(() => expect(services.tokenStorage.accessToken).toBeNull());
 });
 
 test('the access token is never written to the key-value storage', async () => {
