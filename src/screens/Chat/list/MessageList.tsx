@@ -33,6 +33,11 @@ const FOLLOW_THRESHOLD = 0.15;
 /** Shows the end of what precedes the row at which the list starts. */
 const START_PARAMS = {viewOffset: -(radius.bar + 72)};
 const VIEWABILITY_CONFIG = {minimumViewTime: 100};
+/** In a browser, `on-drag` would also end typing whenever the list scrolls itself. */
+const KEYBOARD_DISMISS_MODE = Platform.select({
+  ios: 'interactive',
+  android: 'on-drag',
+} as const);
 
 export interface MessageListHandle {
   scrollToEnd(): void;
@@ -144,7 +149,7 @@ export const MessageList = ({
         onScroll={endTracking.onScroll}
         onContentSizeChange={endTracking.onContentSizeChange}
         onScrollBeginDrag={holdPosition}
-        keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'on-drag'}
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View style={styles.header}>
