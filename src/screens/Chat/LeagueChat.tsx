@@ -42,15 +42,22 @@ const Conversation = ({
 
   const entries = useAppSelector(state => state.outbox.entries);
   const {messages, olderCursor, newerCursor} = messageWindow;
+  const firstUnreadId = position.divider?.messageId;
+  // The first row's separators depend on the page before it. Were it shown,
+  // that page would change its height and move the list.
+  const omitsFirstRow =
+    olderCursor !== null &&
+    messages.length > 1 &&
+    messages[0]?.id !== position.startMessageId;
   const rows = useMemo(
     () =>
       buildRows(
         messages,
         entries.filter(entry => entry.leagueId === leagueId),
         userId,
-        position.divider?.messageId,
-      ),
-    [messages, entries, leagueId, userId, position.divider?.messageId],
+        firstUnreadId,
+      ).slice(omitsFirstRow ? 1 : 0),
+    [messages, entries, leagueId, userId, firstUnreadId, omitsFirstRow],
   );
 
   const chat = useMemo((): Chat => {

@@ -73,7 +73,9 @@ export const MessageList = ({
   const listRef = useRef<FlashListRef<Row>>(null);
   const [visibleRange, setVisibleRange] = useState({first: Infinity, last: 0});
   const [startIndex] = useState(() =>
-    messages.findIndex(({id}) => id === startMessageId),
+    rows.findIndex(
+      ({content}) => isSent(content) && content.id === startMessageId,
+    ),
   );
 
   const scrollToEnd = (isAnimationRequested: boolean) =>
@@ -85,7 +87,7 @@ export const MessageList = ({
     startIndex === 0,
     scrollToEnd,
   );
-  useImperativeHandle(ref, () => ({scrollToEnd: () => scrollToEnd(true)}));
+  useImperativeHandle(ref, () => ({scrollToEnd: endTracking.followEnd}));
 
   useEffect(() => {
     if (isReading && visibleRange.last > 0) {

@@ -42,6 +42,11 @@ export const useEndTracking = (
 
   return {
     isFarFromEnd,
+    /** Scrolls to the end and stays there, even if the content grows on the way. */
+    followEnd: () => {
+      isFollowingRef.current = hasLatest;
+      scrollToEnd(true);
+    },
     onScroll: ({
       nativeEvent: {contentOffset, contentSize, layoutMeasurement},
     }: NativeSyntheticEvent<NativeScrollEvent>) => {
