@@ -112,6 +112,19 @@ test('counts a repeat that finds no membership as leaving', async () => {
   expect(await screen.findByText('You left Dawn Patrol')).toBeOnTheScreen();
 });
 
+test('drops a league from the list when a repeat finds no membership', async () => {
+  const {server} = await launchSettings({
+    [LEAVE_ROUTE]: new Failure(404, 'not_found'),
+  });
+  server.routes['GET /leagues'] = () => new Promise(() => {});
+  await pressControl('Leave league');
+
+  await pressControl('Leave league');
+
+  await screen.findByText('You left Dawn Patrol');
+  expect(screen.queryByText('Your leagues')).toBeNull();
+});
+
 test('erases a left league before the refetch returns', async () => {
   const {server, store} = await launchSettings({[LEAVE_ROUTE]: null});
   store.dispatch(draftChanged({leagueId: LEAGUE_ID, text: 'Unsent'}));

@@ -113,6 +113,23 @@ test('a deleted comment is gone before the refetch returns', async () => {
   expect(await screen.findByText(/^No comments yet/)).toBeOnTheScreen();
 });
 
+test('a reported comment is gone before the refetch returns', async () => {
+  const {server} = await openSelfie({
+    'GET /selfies/selfie-1/comments': {
+      comments: [{...COMMENT, userId: JONAS.id, author: JONAS}],
+    },
+    'POST /reports': null,
+  });
+  await pressControl(/^Actions for Jonas/);
+  await pressControl('Report comment');
+  await pressControl('Spam', 'radio');
+  stallReads(server);
+
+  await pressControl('Send report');
+
+  expect(await screen.findByText(/^No comments yet/)).toBeOnTheScreen();
+});
+
 test('a new owner shows in Members before the refetch returns', async () => {
   const {server} = await launchApp({
     routes: {

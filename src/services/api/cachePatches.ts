@@ -1,8 +1,14 @@
 // Shows the result of a write at once. The refetch that follows every write can
 // take seconds on a poor connection, and until then the old state would remain.
-import {api, hasErrorCode, type Home, type Selfie, type Session} from '.';
+import {
+  api,
+  hasErrorCode,
+  type Comment,
+  type Home,
+  type Selfie,
+  type Session,
+} from '.';
 import type {AppThunk, StartListening} from '../../core/types';
-import {leagueSelected} from '../session/preferencesSlice';
 
 const {endpoints, util} = api;
 
@@ -58,7 +64,80 @@ export const applySelfie =
     dispatch(applySession(selfie.session));
   };
 
+const removeComments =
+  (isRemoved: (comment: Comment) => boolean): AppThunk =>
+  (dispatch, getState) => {
+    for (const arg of util.selectCachedArgsForQuery(
+      getState(),
+      'listCommentPages',
+    )) {
+      dispatch(
+        util.updateQueryData('listCommentPages', arg, ({pages}) => {
+          for (const page of pages) {
+            page.comments = page.comments.filter(
+              comment => !isRemoved(comment),
+            );
+          }
+        }),
+      );
+    }
+  };
+
 export const addCachePatchListeners = (startListening: StartListening) => {
+  for (const {matchFulfilled} of [
+    endpoints.startSession,
+    endpoints.requestSelfie,
+  ]) {
+    startListening({
+      matcher: matchFulfilled,
+      effect: ({payload}, {dispatch}) => dispatch(applySession(payload)),
+    });
+  }
+
+  startListening({
+    matcher: endpoints.reviewSelfie.matchFulfilled,
+    effect: ({payload}, {dispatch}) => dispatch(applySelfie(payload)),
+  });
+
+  startListening({
+    matcher: endpoints.createComment.matchFulfilled,
+    effect: ({payload: comment}, {dispatch}) => {
+      const {selfieId} = comment;
+      dispatch(
+        util.updateQueryData('listCommentPages', {selfieId}, ({pages}) => {
+          const lastPage = pages.find(page => !page.nextCursor);
+          if (!lastPage?.comments.some(({id}) => id === comment.id)) {
+            lastPage?.comments.push(comment);
+          }
+        }),
+      );
+    },
+  });
+
+  startListening({
+    matcher: endpoints.deleteComment.matchFulfilled,
+    effect: ({meta}, {dispatch}) =>
+      dispatch(
+        removeComments(({id}) => id === meta.arg.originalArgs.commentId),
+      ),
+  });
+
+  startListening({
+    matcher: endpoints.createReport.matchFulfilled,
+    effect: ({meta}, {dispatch}) => {
+      const {targetId} = meta.arg.originalArgs.reportInput;
+      dispatch(removeComments(({id}) => id === targetId));
+    },
+  });
+
+  startListening({
+    matcher: endpoints.blockUser.matchFulfilled,
+    effect: ({meta}, {dispatch}) =>
+      dispatch(
+        removeComments(({userId}) => userId === meta.arg.originalArgs.userId),
+      ),
+  });
+
   for (const {matchFulfilled} of [
     endpoints.startSession,
     endpoints.requestSelfie,
@@ -153,25 +232,6 @@ export const addCachePatchListeners = (startListening: StartListening) => {
           ),
         })),
       );
-    },
-  });
-
-  startListening({
-    matcher: endpoints.leaveLeague.matchFulfilled,
-    effect: ({meta}, {dispatch, getState}) => {
-      const {leagueId} = meta.arg.originalArgs;
-      dispatch(
-        util.updateQueryData('getHome', undefined, home => {
-          home.leagues = home.leagues.filter(
-            ({league}) => league.id !== leagueId,
-          );
-        }),
-      );
-      const {preferences, session} = getState();
-      const otherLeagueId = session.leagueIds.find(id => id !== leagueId);
-      if (preferences.selectedLeagueId === leagueId && otherLeagueId) {
-        dispatch(leagueSelected(otherLeagueId));
-      }
     },
   });
 

@@ -7,6 +7,7 @@ import {
 } from '../../core/actions';
 import type {AppThunk} from '../../core/types';
 import {api, hasErrorCode, type Provider} from '../api';
+import {leagueSelected} from './preferencesSlice';
 import {leagueIdsObserved, nameSuggested} from './sessionSlice';
 
 export const restoreSession =
@@ -78,7 +79,18 @@ export const leaveLeague =
     if (error && !hasErrorCode(error, 'not_found')) {
       throw error;
     }
-    const {leagueIds} = getState().session;
-    dispatch(leagueIdsObserved(leagueIds.filter(id => id !== leagueId)));
+    dispatch(
+      api.util.updateQueryData('getHome', undefined, home => {
+        home.leagues = home.leagues.filter(
+          ({league}) => league.id !== leagueId,
+        );
+      }),
+    );
+    const {preferences, session} = getState();
+    const otherLeagueIds = session.leagueIds.filter(id => id !== leagueId);
+    if (preferences.selectedLeagueId === leagueId && otherLeagueIds[0]) {
+      dispatch(leagueSelected(otherLeagueIds[0]));
+    }
+    dispatch(leagueIdsObserved(otherLeagueIds));
     dispatch(leagueAccessEnded(leagueId));
   };
