@@ -3,7 +3,7 @@ import {persistReducer, type PersistConfig} from 'redux-persist';
 import type {KeyValueStorage} from '../platform';
 import {accountDataErased} from './actions';
 
-/** Raise it, with a `migrate` step, when a stored shape changes. */
+/** Raise it, with a `migrate` step, when a stored field changes its shape. */
 const FORMAT_VERSION = 1;
 
 export type PersistOptions<State> = Omit<PersistConfig<State>, 'storage'>;

@@ -66,6 +66,21 @@ test('a message shows as sending until it is acknowledged', async () => {
   expect(listBubbleTexts()).toEqual(['Hello']);
 });
 
+test('an outbox stored by 1.0.0, without discarded ids, is sent', async () => {
+  const app = await queueOffline('Hello');
+  await app.dumpState();
+  const {items} = app.services.storage;
+  const {entries, _persist} = JSON.parse(items.get('persist:outbox'));
+  items.set('persist:outbox', JSON.stringify({entries, _persist}));
+  app.persistor.pause();
+
+  const relaunched = await app.relaunch();
+  app.server.isOffline = false;
+
+  await waitFor(() => expect(listTexts(app)).toEqual(['Hello']));
+  expect(relaunched.store.getState().outbox.discardedClientIds).toEqual([]);
+});
+
 test('a resend after a lost acknowledgement gives one message', async () => {
   const app = await sendOverSocket('Hello');
   app.chat.accept(app.input);
