@@ -28,6 +28,14 @@
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
 
+/* Text without a font of its own asks for -apple-system first. On Linux it would
+   reach DejaVu Sans, whose emoji are outlines, before the color font. */
+@font-face {
+  font-family: -apple-system;
+  src: local('Noto Color Emoji');
+  unicode-range: U+1F300-1FAFF;
+}
+
 html,
 body,
 #root {

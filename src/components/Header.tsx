@@ -12,12 +12,17 @@ import {Touchable} from './Touchable';
 
 /** The dark bar. It overlaps what follows by `radius.bar`, which shows behind its corners. */
 export const HeaderBar = ({children}: {children: ReactNode}) => {
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <View
       style={[
         styles.bar,
-        {backgroundColor: useColors().header, paddingTop: insets.top},
+        {
+          backgroundColor: colors.header,
+          boxShadow: `0 1px 0 ${colors.barEdge}`,
+          paddingTop: insets.top,
+        },
       ]}>
       <View style={styles.row}>{children}</View>
     </View>

@@ -4,8 +4,9 @@ import {useAppSelector} from '../core/hooks';
 /** The server's current time. Re-renders the caller every `interval` milliseconds. */
 export const useServerTime = (interval: number) => {
   // Rounding keeps small corrections of the offset from causing a render.
+  // Rounding up keeps a countdown from showing more time than there is.
   const offsetSeconds = useAppSelector(state =>
-    Math.round(state.connection.clockOffset / 1000),
+    Math.ceil(state.connection.clockOffset / 1000),
   );
   const [, rerender] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {

@@ -43,7 +43,7 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
         styles.bar,
         {
           backgroundColor: colors.surface,
-          boxShadow: `0 -2px 12px ${colors.cardShadow}`,
+          boxShadow: `0 -1px 0 ${colors.barEdge}, 0 -2px 12px ${colors.cardShadow}`,
           paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, 4),
         },
       ]}>

@@ -39,6 +39,8 @@ export const lightColors = {
   gradientStart: '#0A5FD0',
   gradientEnd: '#19B2F0',
   cardShadow: 'rgba(16, 21, 31, 0.06)',
+  /** Parts the header and the tab bar from cards of their own color. */
+  barEdge: 'transparent',
 };
 
 export type Colors = typeof lightColors;
@@ -66,6 +68,7 @@ export const darkColors: Colors = {
   gradientStart: '#0B3F8C',
   gradientEnd: '#0C5C8F',
   cardShadow: 'rgba(0, 0, 0, 0.25)',
+  barEdge: '#313C50',
 };
 
 export const avatarColors = [

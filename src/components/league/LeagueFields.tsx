@@ -20,7 +20,7 @@ export const LeagueFields = () => {
       <Card>
         <TextField
           label="League name"
-          placeholder="Dawn Patrol"
+          placeholder="e.g. Dawn Patrol"
           autoCapitalize="words"
           returnKeyType="done"
           value={name.value}

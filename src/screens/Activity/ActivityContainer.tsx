@@ -76,7 +76,7 @@ export const ActivityContainer = ({
         }>
         {!weekKey && (
           <Button
-            label="Go to League"
+            label="Go to league"
             variant="secondary"
             onPress={() => navigation.navigate('League')}
           />

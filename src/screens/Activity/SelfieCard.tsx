@@ -35,17 +35,21 @@ export const SelfieCard = ({selfie}: {selfie: Selfie}) => {
         <View style={styles.inset}>
           <ListRow
             leading={<Avatar person={session.member} />}
-            title={formatSubject(session.member, viewerId)}
-            subtitle={joinFacts(
+            title={joinFacts(
+              formatSubject(session.member, viewerId),
               formatKind(session.kind),
+            )}
+            subtitle={joinFacts(
               formatTime(selfie.capturedAt),
               reviewer &&
-                `by ${reviewer.id === viewerId ? 'you' : formatName(reviewer)}`,
+                `approved by ${reviewer.id === viewerId ? 'you' : formatName(reviewer)}`,
             )}
-            trailing={<Badge {...STATE_BADGES[session.state]} />}
           />
         </View>
-        <RemoteImage path={selfie.image.thumbnailUrl} style={styles.photo} />
+        <View>
+          <RemoteImage path={selfie.image.thumbnailUrl} style={styles.photo} />
+          <Badge {...STATE_BADGES[session.state]} style={styles.state} />
+        </View>
         <View style={[styles.inset, styles.comments]}>
           <Icon name="comment-outline" color="onSurfaceVariant" size={16} />
           <Text variant="caption" color="onSurfaceVariant">
@@ -61,6 +65,7 @@ const styles = StyleSheet.create({
   card: {gap: 0, marginBottom: spacing.gap, padding: 8, paddingTop: 4},
   inset: {paddingHorizontal: 8},
   photo: {aspectRatio: 9 / 8, borderRadius: radius.photo},
+  state: {position: 'absolute', top: 12, right: 12},
   comments: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,7 +17,7 @@ import type {ProfileValues} from './useSaveProfile';
 
 const validationSchema = yup.object({
   displayName: createTextSchema(TEXT_LIMITS.displayName).required(
-    'Enter the name your friends know you by.',
+    'Enter a name your friends know.',
   ),
 });
 

@@ -75,6 +75,7 @@ export const SelfieSummary = ({selfie}: {selfie: Selfie}) => {
             ]}
           />
         </Touchable>
+        <Badge {...STATE_BADGES[session.state]} style={styles.state} />
         <View style={styles.details}>
           <ListRow
             leading={<Avatar person={session.member} />}
@@ -86,7 +87,6 @@ export const SelfieSummary = ({selfie}: {selfie: Selfie}) => {
               formatTimestamp(capturedAt, now),
               answerTime && `answered in ${answerTime}`,
             )}
-            trailing={<Badge {...STATE_BADGES[session.state]} />}
           />
           {selfie.canReview && <ReviewActions selfieId={selfie.id} />}
           <Text variant="caption" color="onSurfaceVariant" isCentered>
@@ -102,5 +102,6 @@ const styles = StyleSheet.create({
   summary: {gap: spacing.gap, paddingBottom: 8},
   card: {gap: 2, padding: 8},
   photo: {borderRadius: radius.photo},
+  state: {position: 'absolute', top: 20, right: 20, pointerEvents: 'none'},
   details: {gap: 4, paddingHorizontal: 8, paddingBottom: 8},
 });

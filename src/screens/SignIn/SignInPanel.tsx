@@ -1,12 +1,27 @@
 import {StyleSheet, View} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
 import {Button, ListRow} from '../../components';
 import {useAppSelector} from '../../core/hooks';
 import {describeError} from '../../services/api';
-import {spacing} from '../../theme';
+import {radius, spacing, useColors} from '../../theme';
 import {LegalNotice} from './LegalNotice';
 import {ProviderButton} from './ProviderButton';
 import {useSignIn} from './useSignIn';
+
+const PanelSkeleton = () => {
+  const fill = {backgroundColor: useColors().surfaceVariant};
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={styles.placeholder}>
+      <View style={[styles.button, fill]} />
+      <View style={[styles.button, fill]} />
+      <View style={[styles.line, fill]} />
+      <View style={[styles.line, fill]} />
+    </View>
+  );
+};
 
 export const SignInPanel = () => {
   const {optionsQuery, pendingProviderId, isSuspended, signInWith} =
@@ -45,30 +60,30 @@ export const SignInPanel = () => {
       </>
     );
   }
-  return (
-    <View style={styles.placeholder}>
-      {optionsQuery.isError ? (
-        <>
-          <ListRow
-            icon="cloud-off-outline"
-            tone="warning"
-            title="Sign-in didn’t load"
-            subtitle={describeError(optionsQuery.error)}
-          />
-          <Button label="Retry" onPress={optionsQuery.refetch} />
-        </>
-      ) : (
-        <ActivityIndicator aria-label="Loading" />
-      )}
-    </View>
-  );
+  if (optionsQuery.isError) {
+    return (
+      <View style={styles.placeholder}>
+        <ListRow
+          icon="cloud-off-outline"
+          tone="warning"
+          title="Sign-in didn’t load"
+          subtitle={describeError(optionsQuery.error)}
+        />
+        <Button label="Retry" onPress={optionsQuery.refetch} />
+      </View>
+    );
+  }
+  return <PanelSkeleton />;
 };
 
 const styles = StyleSheet.create({
-  placeholder: {
-    minHeight: 160,
-    justifyContent: 'center',
-    gap: spacing.gap,
-    paddingBottom: spacing.screen,
+  placeholder: {gap: spacing.gap, paddingBottom: spacing.screen},
+  button: {height: 52, borderRadius: radius.pill},
+  line: {
+    alignSelf: 'center',
+    width: '70%',
+    height: 12,
+    marginTop: 4,
+    borderRadius: radius.pill,
   },
 });
