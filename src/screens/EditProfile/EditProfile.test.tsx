@@ -35,7 +35,7 @@ describe('Profile setup', () => {
   });
 
   test.each([
-    ['blank', '   ', /Enter the name/],
+    ['blank', '   ', /Enter a name/],
     ['31 characters long', 'a'.repeat(31), /Keep it to 30/],
   ])('refuses a name that is %s', async (_case, name, message) => {
     const {server} = await launchSetup();
