@@ -86,4 +86,4 @@ export const pressControl = async (name: string | RegExp, role = 'button') => {
 };
 
 export const openTab = (name: string) =>
-  pressControl(new RegExp(`^${name}`), 'tab');
+  pressControl(new RegExp(`^${name}(, \\d+ unread)?$`));

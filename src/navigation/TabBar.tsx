@@ -19,6 +19,9 @@ const TABS: {name: keyof TabRoutes; icon: IconName; activeIcon: IconName}[] = [
   {name: 'Chat', icon: 'chat-outline', activeIcon: 'chat'},
 ];
 
+/** iOS has no accessibility trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
   const colors = useColors();
   const unreadCount = Object.values(useUnreadCounts()).reduce(
@@ -54,7 +57,7 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isActive}
             aria-label={badgeCount > 0 ? `${name}, ${badgeCount} unread` : name}
             onPress={() => selectTab(index, name)}

@@ -28,7 +28,7 @@ describe('Profile setup', () => {
 
     await pressControl('Continue');
 
-    expect(await screen.findByRole('tab', {name: 'Home'})).toBeSelected();
+    expect(await screen.findByRole('button', {name: 'Home'})).toBeSelected();
     expect(server.listRequests('PATCH /me').map(({body}) => body)).toEqual([
       {displayName: 'Maya', lastSeenIntroVersion: '1.0.0'},
     ]);
@@ -53,7 +53,7 @@ describe('Profile setup', () => {
 
     await pressControl('Continue');
 
-    expect(await screen.findByRole('tab', {name: 'Home'})).toBeOnTheScreen();
+    expect(await screen.findByRole('button', {name: 'Home'})).toBeOnTheScreen();
   });
 
   test('uploads a picked photo resized to 512 pixels', async () => {
@@ -64,7 +64,7 @@ describe('Profile setup', () => {
 
     await pressControl('Continue');
 
-    await screen.findByRole('tab', {name: 'Home'});
+    await screen.findByRole('button', {name: 'Home'});
     expect(resize).toHaveBeenCalledWith(services.imagePicker.pickedUri, 512);
     expect(server.listRequests('PUT /me/avatar')).toHaveLength(1);
   });

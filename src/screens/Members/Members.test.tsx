@@ -122,7 +122,7 @@ test('leaving returns to Home', async () => {
 
   await pressControl('Leave league');
 
-  expect(await screen.findByRole('tab', {name: 'Home'})).toBeSelected();
+  expect(await screen.findByRole('button', {name: 'Home'})).toBeSelected();
 });
 
 test('blocking marks the member', async () => {

@@ -38,7 +38,7 @@ test('a returning user goes to Home with the chosen provider', async () => {
 
   await pressControl('Continue with Google');
 
-  expect(await screen.findByRole('tab', {name: 'Home'})).toBeSelected();
+  expect(await screen.findByRole('button', {name: 'Home'})).toBeSelected();
   expect(server.listRequests('POST /auth/provider')[0]?.body).toMatchObject({
     providerId: 'google',
   });
@@ -85,7 +85,7 @@ test('time in the provider’s own UI does not count toward the timeout', async 
     authorization.resolve({idToken: 'id-token', nonce: 'nonce'}),
   );
 
-  expect(await screen.findByRole('tab', {name: 'Home'})).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: 'Home'})).toBeOnTheScreen();
 });
 
 test('cancelling in the provider’s UI sends nothing', async () => {

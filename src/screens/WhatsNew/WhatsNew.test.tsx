@@ -33,7 +33,7 @@ const launchUpdate = ({
 
 /** Resolves once the queries that decide about the introduction have settled. */
 const waitForLaunch = async (store: AppStore) => {
-  await screen.findByRole('tab', {name: 'Home'});
+  await screen.findByRole('button', {name: 'Home'});
   await act(() =>
     Promise.all(store.dispatch(api.util.getRunningQueriesThunk())),
   );
@@ -127,7 +127,7 @@ test('waits until the user leaves a deep link’s target for Home', async () => 
   const links = createFakeLinks(`sweatproof://leagues/${LEAGUE_ID}`);
   const {store} = await launchUpdate({services: {links}});
   await waitForLaunch(store);
-  expect(screen.getByRole('tab', {name: 'League'})).toBeSelected();
+  expect(screen.getByRole('button', {name: 'League'})).toBeSelected();
 
   await openTab('Home');
 

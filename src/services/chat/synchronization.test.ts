@@ -97,7 +97,7 @@ describe('unread counts', () => {
   const launchWithOneUnread = async () => {
     const app = await launchWithChat();
     await app.emitFrame(app.chat.send(JONAS, 'First'));
-    await screen.findByRole('tab', {name: 'Chat, 1 unread'});
+    await screen.findByRole('button', {name: 'Chat, 1 unread'});
     return app;
   };
 
@@ -105,12 +105,12 @@ describe('unread counts', () => {
     const app = await launchWithOneUnread();
     const second = app.chat.send(JONAS, 'Second');
     await app.emitFrame(second);
-    await screen.findByRole('tab', {name: 'Chat, 2 unread'});
+    await screen.findByRole('button', {name: 'Chat, 2 unread'});
 
     await app.emitFrame(app.chat.delete(second.message.id));
 
     expect(
-      await screen.findByRole('tab', {name: 'Chat, 1 unread'}),
+      await screen.findByRole('button', {name: 'Chat, 1 unread'}),
     ).toBeOnTheScreen();
   });
 
@@ -119,7 +119,9 @@ describe('unread counts', () => {
 
     await app.emitFrame(app.chat.send(MAYA, 'Mine'));
 
-    expect(screen.getByRole('tab', {name: 'Chat, 1 unread'})).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', {name: 'Chat, 1 unread'}),
+    ).toBeOnTheScreen();
   });
 
   test('opening the chat reports the read position', async () => {
@@ -139,7 +141,7 @@ describe('unread counts', () => {
       readState: app.chat.getReadState(),
     });
 
-    expect(screen.getByRole('tab', {name: 'Chat'})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Chat'})).toBeOnTheScreen();
   });
 
   test('reading offline clears the badge', async () => {
@@ -152,7 +154,7 @@ describe('unread counts', () => {
     );
     await openTab('Home');
 
-    expect(screen.getByRole('tab', {name: 'Chat'})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Chat'})).toBeOnTheScreen();
   });
 
   test('the visible chat is known only while its tab is shown', async () => {

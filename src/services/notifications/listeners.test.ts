@@ -45,7 +45,7 @@ const launch = async ({
       ...routes,
     },
   });
-  await screen.findByRole('tab', {name: /^Home/});
+  await screen.findByRole('button', {name: /^Home/});
   await waitFor(() =>
     expect(app.store.getState().session.leagueIds).toEqual([LEAGUE_ID]),
   );
