@@ -5,17 +5,21 @@ import type {PlaywrightTestConfig} from '@playwright/test';
 import {PROJECT_DIRECTORY} from '../../dev/goServer';
 import {TIME_ZONE} from './server';
 
-const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// In order of preference. The headless shell needs a third less processor time.
+const BROWSER_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 const findChromium = () => {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
-      .flatMap(directory =>
-        BROWSER_COMMANDS.map(command => path.join(directory, command)),
-      )
-      .find(candidate => existsSync(candidate));
+    BROWSER_COMMANDS.flatMap(command =>
+      directories.map(directory => path.join(directory, command)),
+    ).find(candidate => existsSync(candidate));
   if (!executablePath) {
     throw new Error('chromium is not on PATH and CHROMIUM_PATH is not set');
   }
