@@ -1,10 +1,11 @@
 /* global jest */
 require('jest-fail-on-console')();
 
-// redux-persist clears its write interval one period after the last write, even
-// after a flush. That is later than Jest waits for a worker to exit.
-const {setInterval} = global;
+// redux-persist's write interval and the timeouts of abandoned requests outlive
+// a test, for longer than Jest waits for a worker to exit.
+const {setInterval, setTimeout} = global;
 global.setInterval = (...args) => setInterval(...args).unref();
+global.setTimeout = (...args) => setTimeout(...args).unref();
 
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
