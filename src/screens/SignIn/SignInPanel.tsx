@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button, ListRow} from '../../components';
 import {useAppSelector} from '../../core/hooks';
 import {describeError} from '../../services/api';
-import {radius, spacing, useColors} from '../../theme';
+import {CONTROL_HEIGHT, radius, spacing, useColors} from '../../theme';
 import {LegalNotice} from './LegalNotice';
 import {ProviderButton} from './ProviderButton';
 import {useSignIn} from './useSignIn';
@@ -78,7 +78,7 @@ export const SignInPanel = () => {
 
 const styles = StyleSheet.create({
   placeholder: {gap: spacing.gap, paddingBottom: spacing.screen},
-  button: {height: 52, borderRadius: radius.pill},
+  button: {height: CONTROL_HEIGHT, borderRadius: radius.pill},
   line: {
     alignSelf: 'center',
     width: '70%',

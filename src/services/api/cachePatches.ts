@@ -139,55 +139,6 @@ export const addCachePatchListeners = (startListening: StartListening) => {
   });
 
   for (const {matchFulfilled} of [
-    endpoints.startSession,
-    endpoints.requestSelfie,
-  ]) {
-    startListening({
-      matcher: matchFulfilled,
-      effect: ({payload}, {dispatch}) => dispatch(applySession(payload)),
-    });
-  }
-
-  startListening({
-    matcher: endpoints.reviewSelfie.matchFulfilled,
-    effect: ({payload}, {dispatch}) => dispatch(applySelfie(payload)),
-  });
-
-  startListening({
-    matcher: endpoints.createComment.matchFulfilled,
-    effect: ({payload: comment}, {dispatch}) => {
-      const {selfieId} = comment;
-      dispatch(
-        util.updateQueryData('listCommentPages', {selfieId}, ({pages}) => {
-          const lastPage = pages.find(page => !page.nextCursor);
-          if (!lastPage?.comments.some(({id}) => id === comment.id)) {
-            lastPage?.comments.push(comment);
-          }
-        }),
-      );
-    },
-  });
-
-  startListening({
-    matcher: endpoints.deleteComment.matchFulfilled,
-    effect: ({meta}, {dispatch, getState}) => {
-      const {commentId} = meta.arg.originalArgs;
-      for (const arg of util.selectCachedArgsForQuery(
-        getState(),
-        'listCommentPages',
-      )) {
-        dispatch(
-          util.updateQueryData('listCommentPages', arg, ({pages}) => {
-            for (const page of pages) {
-              page.comments = page.comments.filter(({id}) => id !== commentId);
-            }
-          }),
-        );
-      }
-    },
-  });
-
-  for (const {matchFulfilled} of [
     endpoints.updateLeague,
     endpoints.regenerateInvite,
     endpoints.transferOwnership,
